@@ -1,0 +1,1 @@
+"""The Lokdhara API server and background worker."""
