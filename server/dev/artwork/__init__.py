@@ -1,0 +1,1 @@
+"""Generates the app icons, sample illustrations and HLS segments from SVG templates."""
