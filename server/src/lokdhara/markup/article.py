@@ -1,0 +1,69 @@
+"""The pipeline for an article body: parse, select images, normalise, sanitise."""
+
+from collections.abc import Callable, Mapping
+from dataclasses import dataclass
+
+from lxml.html import HtmlElement
+
+from lokdhara.markup.conversion import convert_body
+from lokdhara.markup.images import LeadImage, find_image_urls, get_image_description, is_same_image
+from lokdhara.markup.nodes import render_nodes
+from lokdhara.markup.parsing import parse_html
+from lokdhara.markup.sanitizing import sanitize_html
+
+
+@dataclass(frozen=True)
+class ArticleBody:
+    html: str
+    lead_image: LeadImage | None
+
+
+def normalize_article_html(
+    html: str,
+    *,
+    base_url: str,
+    lead_image_url: str | None = None,
+    check_image_url: Callable[[str], bool] = lambda url: True,
+    rewrite_image_url: Callable[[str], str] = lambda url: url,
+) -> ArticleBody:
+    """Reduce `html` to the subset that the app renders, and separate the lead image from it.
+
+    The lead image is `lead_image_url`, or else the body's first image; the returned HTML holds
+    no copy of it. Images for which `check_image_url` is false are left out. Each image that
+    stays in the body takes its `src` from `rewrite_image_url`.
+
+    Raises NestingLimitError.
+    """
+    body = parse_html(html)
+    image_urls = {
+        image: url
+        for image, url in find_image_urls(body, base_url=base_url).items()
+        if check_image_url(url)
+    }
+    if lead_image_url is not None and not check_image_url(lead_image_url):
+        lead_image_url = None
+    lead_image = _select_lead_image(image_urls, preferred_url=lead_image_url)
+    image_sources = {
+        image: rewrite_image_url(url)
+        for image, url in image_urls.items()
+        if lead_image is None or not is_same_image(url, lead_image.url)
+    }
+    blocks = convert_body(body, base_url=base_url, image_sources=image_sources)
+    return ArticleBody(html=sanitize_html(render_nodes(blocks)), lead_image=lead_image)
+
+
+def find_lead_image(html: str, *, base_url: str) -> LeadImage | None:
+    """Return the first image of `html` that is not a tracking pixel, an icon or an emoji."""
+    image_urls = find_image_urls(parse_html(html), base_url=base_url)
+    return _select_lead_image(image_urls, preferred_url=None)
+
+
+def _select_lead_image(
+    image_urls: Mapping[HtmlElement, str], *, preferred_url: str | None
+) -> LeadImage | None:
+    lead_url = preferred_url or next(iter(image_urls.values()), None)
+    if lead_url is None:
+        return None
+    copies = (image for image, url in image_urls.items() if is_same_image(url, lead_url))
+    descriptions = filter(None, map(get_image_description, copies))
+    return LeadImage(url=lead_url, alt=next(descriptions, None))

@@ -1,0 +1,87 @@
+"""Parsing of untrusted HTML into an lxml tree that holds only readable content."""
+
+import re
+
+import lxml.html
+from lxml import etree
+from lxml.html import HtmlElement
+
+MAX_NESTING_DEPTH = 200
+
+# Elements that start a new line in a browser.
+BLOCK_LEVEL_TAGS = frozenset(
+    {"address", "article", "aside", "center", "details", "div", "fieldset", "footer", "header"}
+    | {"hgroup", "main", "section", "summary"}
+    | {"blockquote", "figcaption", "figure", "h1", "h2", "h3", "h4", "h5", "h6", "hr", "p", "pre"}
+    | {"dd", "dl", "dt", "li", "ol", "ul"}
+    | {"caption", "table", "td", "th", "tr"}
+)
+
+_NON_CONTENT_TAGS = frozenset(
+    {"canvas", "noembed", "noframes", "noscript", "script", "style", "svg", "template", "title"}
+    | {"button", "dialog", "nav", "select", "textarea"}
+    # The app has no strikethrough, and without it retracted text reads as a statement.
+    | {"del", "s", "strike"}
+)
+_HIDDEN_STYLE = re.compile(r"display\s*:\s*none", re.IGNORECASE)
+_DOCUMENT_END_TAG = re.compile(r"</(?:body|html)\s*>", re.IGNORECASE)
+_INVALID_CHARACTER = re.compile(r"[\x00-\x08\x0e-\x1f\ud800-\udfff\ufeff\ufffe\uffff]")
+_INTEGER_VALUE = re.compile(r"([0-9]{1,5})(?:px)?")
+_REMOVED_TAG = "removed-element"
+
+
+class NestingLimitError(ValueError):
+    def __init__(self) -> None:
+        super().__init__(f"HTML is nested deeper than the limit of {MAX_NESTING_DEPTH} levels")
+
+
+def parse_html(html: str) -> HtmlElement:
+    """Return a `body` element with the content of `html`, without scripts and hidden elements.
+
+    Raises NestingLimitError past MAX_NESTING_DEPTH, so callers may recurse over the result.
+    """
+    # libxml2 discards whatever follows </body> or </html>.
+    content = _DOCUMENT_END_TAG.sub("", remove_invalid_characters(html))
+    parser = lxml.html.HTMLParser(encoding="utf-8", remove_comments=True, remove_pis=True)
+    body = lxml.html.document_fromstring(f"<html><body>{content}".encode(), parser=parser)[0]
+    _check_nesting_depth(body)
+    _remove_hidden_elements(body)
+    return body
+
+
+def get_class_names(element: HtmlElement) -> set[str]:
+    return set(element.get("class", "").split())
+
+
+def get_integer_attribute(element: HtmlElement, name: str) -> int | None:
+    """Return the attribute's value if it is a whole number, with or without `px`."""
+    match = _INTEGER_VALUE.fullmatch(element.get(name, "").strip())
+    return int(match[1]) if match else None
+
+
+def remove_invalid_characters(text: str) -> str:
+    """Remove control characters and surrogates. Parsed text can hold them as `&#1;` does."""
+    return _INVALID_CHARACTER.sub("", text)
+
+
+def _check_nesting_depth(body: HtmlElement) -> None:
+    depth = -1
+    for event, _ in etree.iterwalk(body, events=("start", "end")):
+        depth += 1 if event == "start" else -1
+        if depth > MAX_NESTING_DEPTH:
+            raise NestingLimitError
+
+
+def _remove_hidden_elements(body: HtmlElement) -> None:
+    # Renamed and stripped in one pass: HtmlElement.drop_tree is quadratic over many siblings.
+    for element in filter(_is_hidden, body.iterdescendants()):
+        element.tag = _REMOVED_TAG
+    etree.strip_elements(body, _REMOVED_TAG, with_tail=False)
+
+
+def _is_hidden(element: HtmlElement) -> bool:
+    return (
+        element.tag in _NON_CONTENT_TAGS
+        or element.get("hidden") is not None
+        or _HIDDEN_STYLE.search(element.get("style", "")) is not None
+    )
