@@ -1,0 +1,1 @@
+"""Breaking alerts and device registration."""

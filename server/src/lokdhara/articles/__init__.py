@@ -1,0 +1,1 @@
+"""Public article routes."""

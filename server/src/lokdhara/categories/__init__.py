@@ -1,0 +1,1 @@
+"""Categories of the Read and Play sections."""

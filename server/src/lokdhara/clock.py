@@ -1,0 +1,10 @@
+"""The only source of the current time. Queries take `now` as a parameter and never call now()."""
+
+from collections.abc import Callable
+from datetime import UTC, datetime
+
+Clock = Callable[[], datetime]
+
+
+def get_system_time() -> datetime:
+    return datetime.now(UTC)

@@ -1,0 +1,1 @@
+"""What articles and videos share: visibility, paging, counts, withdrawals and retention."""

@@ -1,0 +1,46 @@
+from datetime import datetime
+from functools import partial
+from typing import Any, ClassVar, Literal
+
+import asyncpg
+from sqlalchemy import DateTime, MetaData, Text
+from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+from sqlalchemy.orm import DeclarativeBase
+
+POOL_SIZE = 10
+POOL_OVERFLOW = 10
+POOL_TIMEOUT_SECONDS = 5
+CONNECT_TIMEOUT_SECONDS = 5
+
+# Ids sort bytewise, so that page order does not depend on the database's locale.
+ID_TYPE = Text(collation="C")
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+        }
+    )
+    type_annotation_map: ClassVar[dict[Any, Any]] = {
+        str: Text,
+        Literal: Text,
+        datetime: DateTime(timezone=True),
+    }
+
+
+def create_database_engine(database_url: str) -> AsyncEngine:
+    """Create a connection pool for a postgresql:// URL. It connects on first use."""
+    # asyncpg parses the URL itself because SQLAlchemy does not translate options such as sslmode.
+    return create_async_engine(
+        "postgresql+asyncpg://",
+        async_creator=partial(asyncpg.connect, database_url, timeout=CONNECT_TIMEOUT_SECONDS),
+        pool_size=POOL_SIZE,
+        max_overflow=POOL_OVERFLOW,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
+        hide_parameters=True,
+    )

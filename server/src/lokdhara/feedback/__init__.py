@@ -1,0 +1,1 @@
+"""Reader feedback and its delivery by mail."""

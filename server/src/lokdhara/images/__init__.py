@@ -1,0 +1,1 @@
+"""Image downloads and renditions."""

@@ -1,0 +1,3 @@
+from lokdhara.jobs import Job
+
+JOBS: list[Job] = []

@@ -1,0 +1,1 @@
+"""Live stream configuration and playlists."""

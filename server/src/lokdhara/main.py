@@ -1,0 +1,70 @@
+from collections.abc import AsyncIterator
+from contextlib import aclosing, asynccontextmanager
+from importlib.metadata import version
+
+from fastapi import FastAPI
+from fastapi.exceptions import RequestValidationError
+from pydantic.alias_generators import to_camel
+
+from lokdhara.alerts.router import publish_router as alerts_publish_router
+from lokdhara.alerts.router import router as alerts_router
+from lokdhara.errors import describe_errors, handle_validation_error
+from lokdhara.feedback.router import router as feedback_router
+from lokdhara.images.router import router as images_router
+from lokdhara.live.router import router as live_router
+from lokdhara.logs import configure_logging
+from lokdhara.publishing.router import router as publishing_router
+from lokdhara.resources import Resources, create_resources
+from lokdhara.search.router import router as search_router
+from lokdhara.settings import load_settings
+from lokdhara.social.router import router as social_router
+from lokdhara.weather.router import router as weather_router
+
+ROUTERS = [
+    images_router,
+    search_router,
+    alerts_router,
+    social_router,
+    weather_router,
+    live_router,
+    feedback_router,
+    publishing_router,
+    alerts_publish_router,
+]
+
+
+def create_app() -> FastAPI:
+    """Create the API from the environment: `uvicorn lokdhara.main:create_app --factory`."""
+    configure_logging()
+    return build_app(create_resources(load_settings()))
+
+
+def build_app(resources: Resources) -> FastAPI:
+    """Build the API on `resources`, which it closes at shutdown."""
+    app = build_routes()
+    app.state.resources = resources
+    return app
+
+
+def build_routes() -> FastAPI:
+    """Build the API without resources, which is enough to generate its OpenAPI document."""
+    app = FastAPI(
+        title="Lokdhara API",
+        version=version("lokdhara"),
+        lifespan=_close_resources_at_shutdown,
+        responses=describe_errors(503),
+        exception_handlers={RequestValidationError: handle_validation_error},
+        generate_unique_id_function=lambda route: to_camel(route.name),
+        # Both pages load their scripts from a third-party CDN.
+        docs_url=None,
+        redoc_url=None,
+    )
+    for router in ROUTERS:
+        app.include_router(router)
+    return app
+
+
+@asynccontextmanager
+async def _close_resources_at_shutdown(app: FastAPI) -> AsyncIterator[None]:
+    async with aclosing(app.state.resources):
+        yield

@@ -1,0 +1,1 @@
+"""All writes of categories, articles, videos and social posts."""

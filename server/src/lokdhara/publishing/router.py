@@ -1,0 +1,3 @@
+from lokdhara.auth import create_publish_router
+
+router = create_publish_router()

@@ -1,0 +1,1 @@
+"""Posts of the channel's social accounts."""

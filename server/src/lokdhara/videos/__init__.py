@@ -1,0 +1,1 @@
+"""Public video routes."""

@@ -1,0 +1,1 @@
+"""Weather of the metropolitan cities."""
