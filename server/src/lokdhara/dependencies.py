@@ -4,10 +4,11 @@ from collections.abc import AsyncIterator
 from datetime import datetime
 from typing import Annotated
 
-from fastapi import Depends, Request
+from fastapi import Depends, Path, Request
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lokdhara.resources import Resources
+from lokdhara.schemas import ItemId
 from lokdhara.settings import Settings
 
 
@@ -47,3 +48,6 @@ NowDependency = Annotated[datetime, Depends(get_now)]
 ClientAddressDependency = Annotated[str, Depends(get_client_address)]
 SessionDependency = Annotated[AsyncSession, Depends(open_session, scope="function")]
 ReadSessionDependency = Annotated[AsyncSession, Depends(open_read_session, scope="function")]
+
+# The `{id}` segment of a route's path.
+ItemIdPath = Annotated[ItemId, Path(alias="id")]

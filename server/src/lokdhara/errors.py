@@ -18,10 +18,12 @@ def describe_errors(*status_codes: int) -> dict[int | str, dict[str, Any]]:
     return {status_code: {"model": ErrorResponse} for status_code in status_codes}
 
 
-def create_field_error(*, field_name: str, message: str) -> RequestValidationError:
-    """Create a 422 error for a body field that fails a check outside its model."""
+def create_field_error(
+    *, field_name: str, message: str, location: str = "body"
+) -> RequestValidationError:
+    """Create a 422 error for a field that fails a check outside its model."""
     return RequestValidationError(
-        [{"type": "value_error", "loc": ("body", field_name), "msg": message}]
+        [{"type": "value_error", "loc": (location, field_name), "msg": message}]
     )
 
 

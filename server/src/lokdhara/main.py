@@ -8,8 +8,12 @@ from pydantic.alias_generators import to_camel
 
 from lokdhara.alerts.router import publish_router as alerts_publish_router
 from lokdhara.alerts.router import router as alerts_router
+from lokdhara.articles.router import router as articles_router
+from lokdhara.categories.router import router as categories_router
+from lokdhara.content.router import router as content_router
 from lokdhara.errors import describe_errors, handle_validation_error
 from lokdhara.feedback.router import router as feedback_router
+from lokdhara.health.router import router as health_router
 from lokdhara.images.router import router as images_router
 from lokdhara.live.router import router as live_router
 from lokdhara.logs import configure_logging
@@ -18,9 +22,14 @@ from lokdhara.resources import Resources, create_resources
 from lokdhara.search.router import router as search_router
 from lokdhara.settings import load_settings
 from lokdhara.social.router import router as social_router
+from lokdhara.videos.router import router as videos_router
 from lokdhara.weather.router import router as weather_router
 
 ROUTERS = [
+    articles_router,
+    videos_router,
+    categories_router,
+    content_router,
     images_router,
     search_router,
     alerts_router,
@@ -28,6 +37,7 @@ ROUTERS = [
     weather_router,
     live_router,
     feedback_router,
+    health_router,
     publishing_router,
     alerts_publish_router,
 ]

@@ -5,6 +5,7 @@ from contextlib import aclosing, suppress
 import structlog
 
 from lokdhara.alerts.jobs import JOBS as ALERT_JOBS
+from lokdhara.content.jobs import JOBS as CONTENT_JOBS
 from lokdhara.feedback.jobs import JOBS as FEEDBACK_JOBS
 from lokdhara.images.jobs import JOBS as IMAGE_JOBS
 from lokdhara.jobs import run_jobs_forever
@@ -16,6 +17,7 @@ from lokdhara.weather.jobs import JOBS as WEATHER_JOBS
 
 JOBS = [
     *ALERT_JOBS,
+    *CONTENT_JOBS,
     *FEEDBACK_JOBS,
     *IMAGE_JOBS,
     *SOCIAL_JOBS,

@@ -1,0 +1,45 @@
+from datetime import timedelta
+
+import structlog
+from sqlalchemy import delete, exists
+
+from lokdhara.articles.models import Article
+from lokdhara.content.counts import aggregate_count_events, expire_count_buckets
+from lokdhara.content.models import ItemCount
+from lokdhara.jobs import Job
+from lokdhara.resources import Resources
+from lokdhara.videos.models import Video
+
+logger = structlog.get_logger()
+
+
+async def update_counts(resources: Resources) -> None:
+    async with resources.session_factory.begin() as session:
+        await aggregate_count_events(session)
+        await expire_count_buckets(session, now=resources.clock())
+
+
+async def purge_expired_items(resources: Resources) -> None:
+    """Delete the articles and videos that are past their retention. Withdrawals stay."""
+    now = resources.clock()
+    for model in (Article, Video):
+        async with resources.session_factory.begin() as session:
+            result = await session.scalars(
+                delete(model).where(model.published_at < now - model.retention).returning(model.id)
+            )
+            # A count that still has buckets is left to a later run, as `update_counts` writes it.
+            await session.execute(
+                delete(ItemCount).where(
+                    ItemCount.kind == model.kind,
+                    ItemCount.recent_count == 0,
+                    ~exists().where(model.id == ItemCount.item_id),
+                )
+            )
+        if item_count := len(result.all()):
+            logger.info("items_purged", kind=model.kind, item_count=item_count)
+
+
+JOBS = [
+    Job(name="update_counts", interval=timedelta(seconds=2), run=update_counts),
+    Job(name="purge_expired_items", interval=timedelta(minutes=10), run=purge_expired_items),
+]
