@@ -15,21 +15,24 @@ from lokdhara.social.jobs import JOBS as SOCIAL_JOBS
 from lokdhara.sources.jobs import create_jobs as create_source_jobs
 from lokdhara.weather.jobs import JOBS as WEATHER_JOBS
 
-JOBS = [
-    *ALERT_JOBS,
-    *CONTENT_JOBS,
-    *FEEDBACK_JOBS,
-    *IMAGE_JOBS,
-    *SOCIAL_JOBS,
-    *WEATHER_JOBS,
-]
-
 logger = structlog.get_logger()
+
+
+def create_jobs(settings: Settings) -> list[Job]:
+    return [
+        *ALERT_JOBS,
+        *CONTENT_JOBS,
+        *FEEDBACK_JOBS,
+        *IMAGE_JOBS,
+        *SOCIAL_JOBS,
+        *WEATHER_JOBS,
+        *create_source_jobs(settings),
+    ]
 
 
 async def run_worker(settings: Settings) -> None:
     """Run every job until SIGINT or SIGTERM, which rolls back the open transactions."""
-    jobs = [*JOBS, *create_source_jobs(settings)]
+    jobs = create_jobs(settings)
     async with aclosing(create_resources(settings)) as resources:
         jobs_task = asyncio.create_task(run_jobs_forever(jobs, resources))
         for signal_number in (signal.SIGINT, signal.SIGTERM):
