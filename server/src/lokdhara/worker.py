@@ -8,7 +8,7 @@ from lokdhara.alerts.jobs import JOBS as ALERT_JOBS
 from lokdhara.content.jobs import JOBS as CONTENT_JOBS
 from lokdhara.feedback.jobs import JOBS as FEEDBACK_JOBS
 from lokdhara.images.jobs import JOBS as IMAGE_JOBS
-from lokdhara.jobs import run_jobs_forever
+from lokdhara.jobs import Job, run_jobs_forever
 from lokdhara.resources import create_resources
 from lokdhara.settings import Settings
 from lokdhara.social.jobs import JOBS as SOCIAL_JOBS
