@@ -10,6 +10,7 @@ from lokdhara.feedback.jobs import JOBS as FEEDBACK_JOBS
 from lokdhara.images.jobs import JOBS as IMAGE_JOBS
 from lokdhara.jobs import Job, run_jobs_forever
 from lokdhara.resources import create_resources
+from lokdhara.search.jobs import JOBS as SEARCH_JOBS
 from lokdhara.settings import Settings
 from lokdhara.social.jobs import JOBS as SOCIAL_JOBS
 from lokdhara.sources.jobs import create_jobs as create_source_jobs
@@ -24,6 +25,7 @@ def create_jobs(settings: Settings) -> list[Job]:
         *CONTENT_JOBS,
         *FEEDBACK_JOBS,
         *IMAGE_JOBS,
+        *SEARCH_JOBS,
         *SOCIAL_JOBS,
         *WEATHER_JOBS,
         *create_source_jobs(settings),

@@ -3,7 +3,7 @@ import unicodedata
 from pathlib import Path
 
 import pytest
-from hypothesis import given, seed
+from hypothesis import given
 from hypothesis import strategies as st
 
 from lokdhara.search.normalization import MAX_WORD_LENGTH, normalize_text
@@ -28,7 +28,6 @@ def test_truncates_a_word_to_the_maximum_length():
     assert normalize_text("a" * 5000) == ["a" * MAX_WORD_LENGTH]
 
 
-@seed(1)
 @given(hindi_words)
 def test_is_idempotent(word):
     words = normalize_text(word)
@@ -36,7 +35,6 @@ def test_is_idempotent(word):
     assert normalize_text(" ".join(words)) == words
 
 
-@seed(2)
 @given(devanagari_texts, st.sampled_from("\u200c\u200d"))
 def test_ignores_joiners_at_any_index(text, joiner):
     text = unicodedata.normalize("NFD", text)
@@ -44,13 +42,11 @@ def test_ignores_joiners_at_any_index(text, joiner):
     assert normalize_text(joiner.join(text)) == normalize_text(text)
 
 
-@seed(3)
 @given(st.text() | devanagari_texts, st.sampled_from(["NFC", "NFD", "NFKC"]))
 def test_ignores_the_unicode_normalization_form(text, form):
     assert normalize_text(unicodedata.normalize(form, text)) == normalize_text(text)
 
 
-@seed(4)
 @given(st.text(st.characters()))
 def test_returns_no_ascii_character_besides_letters_and_digits(text):
     characters = "".join(normalize_text(text))

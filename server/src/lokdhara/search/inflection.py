@@ -6,7 +6,7 @@ because a Hindi stemmer merges unrelated words: थाना with था, कल
 
 import re
 
-import Stemmer  # type: ignore[import-not-found]  # A compiled module without type stubs.
+import Stemmer
 
 _ENGLISH_STEMMER = Stemmer.Stemmer("english")
 
