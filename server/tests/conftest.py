@@ -4,11 +4,8 @@ By default the sessions of a test share one connection, whose transaction is rol
 that uses sessions concurrently, or needs real commits or locks, is marked `commits`.
 """
 
-import asyncio
-
 import httpx
 import pytest
-from alembic import command
 from hypothesis import HealthCheck
 from hypothesis import settings as hypothesis_settings
 from sqlalchemy.ext.asyncio import async_sessionmaker
@@ -16,11 +13,10 @@ from sqlalchemy.ext.asyncio import async_sessionmaker
 from lokdhara.database import Base, create_database_engine
 from lokdhara.downloads import create_http_client
 from lokdhara.main import build_app
-from lokdhara.migrations import create_alembic_config
 from lokdhara.resources import Resources
 from lokdhara.settings import Settings
 from tests.clock import FixedClock
-from tests.databases import create_temporary_database
+from tests.databases import create_migrated_database
 from tests.http_server import LoopbackHttpServer
 
 PUBLISH_TOKEN = "test-publish-token-0123456789abcdef"
@@ -39,8 +35,7 @@ def clear_settings_environment(monkeypatch):
 
 @pytest.fixture(scope="session")
 async def database_url():
-    async with create_temporary_database() as url:
-        await asyncio.to_thread(command.upgrade, create_alembic_config(url), "head")
+    async with create_migrated_database() as url:
         yield url
 
 

@@ -9,13 +9,12 @@ from sqlalchemy import inspect
 
 from lokdhara.database import Base, create_database_engine
 from lokdhara.migrations import create_alembic_config
-from tests.databases import create_temporary_database
+from tests.databases import create_migrated_database
 
 
 @pytest.fixture
 async def downgraded_database_url():
-    async with create_temporary_database() as url:
-        await asyncio.to_thread(command.upgrade, create_alembic_config(url), "head")
+    async with create_migrated_database() as url:
         await asyncio.to_thread(command.downgrade, create_alembic_config(url), "base")
         yield url
 

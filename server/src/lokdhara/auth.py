@@ -3,6 +3,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Depends, HTTPException, status
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from starlette.types import Scope
 
 from lokdhara.dependencies import SettingsDependency
 from lokdhara.errors import describe_errors
@@ -10,6 +11,12 @@ from lokdhara.errors import describe_errors
 PUBLISH_PREFIX = "/publish"
 
 _bearer_scheme = HTTPBearer(auto_error=False, description="The server's PUBLISH_TOKEN.")
+
+
+def is_publish_request(scope: Scope) -> bool:
+    # Under uvicorn's --root-path, `path` starts with `root_path`.
+    route_path: str = scope["path"].removeprefix(scope.get("root_path", ""))
+    return route_path.startswith(PUBLISH_PREFIX)
 
 
 async def require_publish_token(

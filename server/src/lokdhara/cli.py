@@ -4,6 +4,7 @@ import json
 import typer
 from alembic import command
 
+from lokdhara.database import DatabaseConnectionError
 from lokdhara.logs import configure_logging
 from lokdhara.main import build_routes
 from lokdhara.migrations import create_alembic_config
@@ -25,7 +26,10 @@ def migrate_database() -> None:
     """Upgrade the database at DATABASE_URL to the current schema."""
     configure_logging()
     database_url = load_settings().database_url.get_secret_value()
-    command.upgrade(create_alembic_config(database_url), "head")
+    try:
+        command.upgrade(create_alembic_config(database_url), "head")
+    except DatabaseConnectionError as error:
+        raise SystemExit(str(error)) from None
 
 
 @app.command("worker")

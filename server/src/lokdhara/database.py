@@ -11,6 +11,7 @@ POOL_SIZE = 10
 POOL_OVERFLOW = 10
 POOL_TIMEOUT_SECONDS = 5
 CONNECT_TIMEOUT_SECONDS = 5
+QUERY_TIMEOUT_SECONDS = 30
 
 # Ids sort bytewise, so that page order does not depend on the database's locale.
 ID_TYPE = Text(collation="C")
@@ -33,12 +34,31 @@ class Base(DeclarativeBase):
     }
 
 
-def create_database_engine(database_url: str) -> AsyncEngine:
+class DatabaseConnectionError(ConnectionError):
+    """PostgreSQL is unreachable or refused the connection."""
+
+
+async def connect_to_database(
+    database_url: str, *, query_timeout_seconds: float | None = QUERY_TIMEOUT_SECONDS
+) -> asyncpg.Connection:
+    try:
+        return await asyncpg.connect(
+            database_url, timeout=CONNECT_TIMEOUT_SECONDS, command_timeout=query_timeout_seconds
+        )
+    except (OSError, asyncpg.PostgresError, asyncpg.InterfaceError) as error:
+        raise DatabaseConnectionError(f"Cannot connect to DATABASE_URL: {error!r}") from error
+
+
+def create_database_engine(
+    database_url: str, *, query_timeout_seconds: float | None = QUERY_TIMEOUT_SECONDS
+) -> AsyncEngine:
     """Create a connection pool for a postgresql:// URL. It connects on first use."""
     # asyncpg parses the URL itself because SQLAlchemy does not translate options such as sslmode.
     return create_async_engine(
         "postgresql+asyncpg://",
-        async_creator=partial(asyncpg.connect, database_url, timeout=CONNECT_TIMEOUT_SECONDS),
+        async_creator=partial(
+            connect_to_database, database_url, query_timeout_seconds=query_timeout_seconds
+        ),
         pool_size=POOL_SIZE,
         max_overflow=POOL_OVERFLOW,
         pool_timeout=POOL_TIMEOUT_SECONDS,

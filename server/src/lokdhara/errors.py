@@ -2,11 +2,20 @@
 
 from typing import Any
 
+import structlog
 from fastapi import Request, status
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from sqlalchemy.exc import DBAPIError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from lokdhara.schemas import ApiModel, clean_text
+
+RETRY_AFTER_SECONDS = 1
+# Connection exception, transaction rollback, insufficient resources, operator intervention.
+TRANSIENT_SQLSTATE_CLASSES = ("08", "40", "53", "57")
+
+logger = structlog.get_logger()
 
 
 class ErrorResponse(ApiModel):
@@ -38,3 +47,30 @@ async def handle_validation_error(_request: Request, error: RequestValidationErr
         for detail in error.errors()
     ]
     return JSONResponse({"detail": details}, status.HTTP_422_UNPROCESSABLE_CONTENT)
+
+
+async def handle_unavailable_database(_request: Request, error: Exception) -> JSONResponse:
+    logger.warning("database_unavailable", error=repr(error))
+    return JSONResponse(
+        {"detail": "The database is unavailable"},
+        status.HTTP_503_SERVICE_UNAVAILABLE,
+        headers={"Retry-After": str(RETRY_AFTER_SECONDS)},
+    )
+
+
+async def handle_database_error(request: Request, error: DBAPIError) -> JSONResponse:
+    """Answer 503 if a retry can succeed. Any other error is a defect and propagates."""
+    sqlstate = getattr(error.orig, "sqlstate", None) or ""
+    if error.connection_invalidated or sqlstate.startswith(TRANSIENT_SQLSTATE_CLASSES):
+        return await handle_unavailable_database(request, error)
+    raise error
+
+
+EXCEPTION_HANDLERS: dict[int | type[Exception], Any] = {
+    RequestValidationError: handle_validation_error,
+    DBAPIError: handle_database_error,
+    PoolTimeoutError: handle_unavailable_database,
+    # asyncpg raises these two unwrapped. Outbound HTTP raises DownloadError instead.
+    ConnectionError: handle_unavailable_database,
+    TimeoutError: handle_unavailable_database,
+}

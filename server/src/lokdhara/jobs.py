@@ -9,7 +9,7 @@ from datetime import timedelta
 import asyncpg
 import structlog
 
-from lokdhara.database import CONNECT_TIMEOUT_SECONDS
+from lokdhara.database import connect_to_database
 from lokdhara.resources import Resources
 
 logger = structlog.get_logger()
@@ -48,9 +48,7 @@ class _AdvisoryLocks:
     async def _execute(self, statement: str, name: str) -> bool:
         async with self._connection_mutex:
             if self._connection is None or self._connection.is_closed():
-                self._connection = await asyncpg.connect(
-                    self._database_url, timeout=CONNECT_TIMEOUT_SECONDS
-                )
+                self._connection = await connect_to_database(self._database_url)
             return bool(await self._connection.fetchval(statement, name))
 
 

@@ -3,7 +3,6 @@ from contextlib import aclosing, asynccontextmanager
 from importlib.metadata import version
 
 from fastapi import FastAPI
-from fastapi.exceptions import RequestValidationError
 from pydantic.alias_generators import to_camel
 
 from lokdhara.alerts.router import publish_router as alerts_publish_router
@@ -11,12 +10,14 @@ from lokdhara.alerts.router import router as alerts_router
 from lokdhara.articles.router import router as articles_router
 from lokdhara.categories.router import router as categories_router
 from lokdhara.content.router import router as content_router
-from lokdhara.errors import describe_errors, handle_validation_error
+from lokdhara.errors import EXCEPTION_HANDLERS, describe_errors
 from lokdhara.feedback.router import router as feedback_router
 from lokdhara.health.router import router as health_router
 from lokdhara.images.router import router as images_router
 from lokdhara.live.router import router as live_router
 from lokdhara.logs import configure_logging
+from lokdhara.middleware.body_limit import BodyLimitMiddleware
+from lokdhara.middleware.response_cache import ResponseCacheMiddleware
 from lokdhara.publishing.router import router as publishing_router
 from lokdhara.resources import Resources, create_resources
 from lokdhara.search.router import router as search_router
@@ -53,6 +54,10 @@ def build_app(resources: Resources) -> FastAPI:
     """Build the API on `resources`, which it closes at shutdown."""
     app = build_routes()
     app.state.resources = resources
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(
+        ResponseCacheMiddleware, ttl_seconds=resources.settings.response_cache_seconds
+    )
     return app
 
 
@@ -63,7 +68,8 @@ def build_routes() -> FastAPI:
         version=version("lokdhara"),
         lifespan=_close_resources_at_shutdown,
         responses=describe_errors(503),
-        exception_handlers={RequestValidationError: handle_validation_error},
+        exception_handlers=EXCEPTION_HANDLERS,
+        redirect_slashes=False,
         generate_unique_id_function=lambda route: to_camel(route.name),
         # Both pages load their scripts from a third-party CDN.
         docs_url=None,

@@ -54,6 +54,13 @@ class Settings(BaseSettings):
             return {host.strip().lower() for host in hosts.split(",") if host.strip()}
         return hosts
 
+    @field_validator("image_hosts")
+    @classmethod
+    def check_image_hosts(cls, hosts: frozenset[str]) -> frozenset[str]:
+        if any("/" in host or "*" in host for host in hosts):
+            raise ValueError("expected host names without a scheme, path or wildcard")
+        return hosts
+
     @field_validator("weather_source_url")
     @classmethod
     def check_weather_placeholders(cls, template: str | None) -> str | None:

@@ -23,7 +23,7 @@ def run_migrations(connection: Connection) -> None:
 
 
 async def migrate_database(database_url: str) -> None:
-    engine = create_database_engine(database_url)
+    engine = create_database_engine(database_url, query_timeout_seconds=None)
     try:
         async with engine.connect() as connection:
             await connection.run_sync(run_migrations)

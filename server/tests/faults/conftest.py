@@ -1,0 +1,26 @@
+"""These tests end connections and processes, so each has a database and a pool of its own."""
+
+from contextlib import aclosing
+from dataclasses import replace
+
+import pytest
+
+from lokdhara.resources import create_resources
+from tests.databases import create_migrated_database
+
+
+@pytest.fixture
+async def database_url():
+    async with create_migrated_database() as url:
+        yield url
+
+
+@pytest.fixture
+async def resources(settings, clock):
+    async with aclosing(replace(create_resources(settings), clock=clock)) as resources:
+        yield resources
+
+
+@pytest.fixture
+def session_factory(resources):
+    return resources.session_factory
