@@ -10,30 +10,38 @@ from lokdhara.database import ID_TYPE, Base
 from lokdhara.schemas import ItemKind, Language, Section
 
 
-class ContentItem(Base):
-    """The columns and the visibility rule of articles and videos."""
+class PublishedItem(Base):
+    """The visibility rule of articles, videos and social posts, and the columns they share."""
 
     __abstract__ = True
 
     kind: ClassVar[ItemKind]
-    section: ClassVar[Section]
     retention: ClassVar[timedelta]
 
     id: Mapped[str] = mapped_column(ID_TYPE, primary_key=True)
-    lang: Mapped[Language]
-    category_id: Mapped[str] = mapped_column(ID_TYPE, ForeignKey(Category.id))
-    title: Mapped[str]
     # The lead image or thumbnail, served at /images/{image_id}.
     image_id: Mapped[str | None] = mapped_column(ID_TYPE)
-    share_url: Mapped[str]
     published_at: Mapped[datetime]
     withdrawn_at: Mapped[datetime | None]
-    search_vector: Mapped[str] = mapped_column(TSVECTOR, deferred=True, server_default="")
 
     @classmethod
     def is_public(cls, now: datetime | ColumnElement[datetime]) -> ColumnElement[bool]:
         """Return the SQL condition: not withdrawn, not embargoed, not older than `retention`."""
         return and_(cls.withdrawn_at.is_(None), cls.published_at.between(now - cls.retention, now))
+
+
+class ContentItem(PublishedItem):
+    """An article or a video."""
+
+    __abstract__ = True
+
+    section: ClassVar[Section]
+
+    lang: Mapped[Language]
+    category_id: Mapped[str] = mapped_column(ID_TYPE, ForeignKey(Category.id))
+    title: Mapped[str]
+    share_url: Mapped[str]
+    search_vector: Mapped[str] = mapped_column(TSVECTOR, deferred=True, server_default="")
 
 
 def create_content_indexes() -> tuple[Index, ...]:
