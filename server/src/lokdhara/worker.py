@@ -12,7 +12,6 @@ from lokdhara.jobs import Job, run_jobs_forever
 from lokdhara.resources import create_resources
 from lokdhara.search.jobs import JOBS as SEARCH_JOBS
 from lokdhara.settings import Settings
-from lokdhara.social.jobs import JOBS as SOCIAL_JOBS
 from lokdhara.sources.jobs import create_jobs as create_source_jobs
 from lokdhara.weather.jobs import JOBS as WEATHER_JOBS
 
@@ -26,7 +25,6 @@ def create_jobs(settings: Settings) -> list[Job]:
         *FEEDBACK_JOBS,
         *IMAGE_JOBS,
         *SEARCH_JOBS,
-        *SOCIAL_JOBS,
         *WEATHER_JOBS,
         *create_source_jobs(settings),
     ]

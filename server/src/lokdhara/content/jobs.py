@@ -3,12 +3,11 @@ from datetime import timedelta
 import structlog
 from sqlalchemy import delete, exists
 
-from lokdhara.articles.models import Article
 from lokdhara.content.counts import aggregate_count_events, expire_count_buckets
+from lokdhara.content.kinds import MODELS_BY_KIND
 from lokdhara.content.models import ItemCount
 from lokdhara.jobs import Job
 from lokdhara.resources import Resources
-from lokdhara.videos.models import Video
 
 logger = structlog.get_logger()
 
@@ -20,9 +19,9 @@ async def update_counts(resources: Resources) -> None:
 
 
 async def purge_expired_items(resources: Resources) -> None:
-    """Delete the articles and videos that are past their retention. Withdrawals stay."""
+    """Delete the items that are past their retention. Withdrawals stay."""
     now = resources.clock()
-    for model in (Article, Video):
+    for model in MODELS_BY_KIND.values():
         async with resources.session_factory.begin() as session:
             result = await session.scalars(
                 delete(model).where(model.published_at < now - model.retention).returning(model.id)

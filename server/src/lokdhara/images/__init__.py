@@ -1,1 +1,3 @@
 """Image downloads and renditions."""
+
+IMAGE_PATH_PREFIX = "/images/"

@@ -1,0 +1,58 @@
+from datetime import datetime
+from typing import Literal
+
+from sqlalchemy import delete, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from lokdhara.content.kinds import MODELS_BY_KIND
+from lokdhara.content.models import Withdrawal
+from lokdhara.publishing.rows import lock_row
+from lokdhara.schemas import ItemKind
+
+# "newsroom" is a publish route and "source" an importer. The newsroom's decision outranks.
+Origin = Literal["newsroom", "source"]
+WithdrawalOutcome = Literal["withdrawn", "already_withdrawn", "unknown"]
+
+
+async def withdraw_item(
+    session: AsyncSession, *, kind: ItemKind, item_id: str, origin: Origin, now: datetime
+) -> WithdrawalOutcome:
+    """Hide the item from every public route until `restore_item` lifts the withdrawal."""
+    item = await lock_row(session, MODELS_BY_KIND[kind], item_id)
+    withdrawal = await session.get(Withdrawal, (kind, item_id), populate_existing=True)
+    if withdrawal is not None:
+        if origin == "newsroom":
+            withdrawal.is_from_source = False
+            await session.flush()
+        return "already_withdrawn"
+    if item is None:
+        return "unknown"
+
+    item.withdrawn_at = now
+    session.add(
+        Withdrawal(
+            kind=kind,
+            item_id=item_id,
+            withdrawn_at=now,
+            was_public=item.published_at <= now,
+            is_from_source=origin == "source",
+        )
+    )
+    await session.flush()
+    return "withdrawn"
+
+
+async def restore_item(
+    session: AsyncSession, *, kind: ItemKind, item_id: str, origin: Origin
+) -> bool:
+    """Return whether a withdrawal was lifted. A source lifts only what a source withdrew."""
+    model = MODELS_BY_KIND[kind]
+    # The item is locked first, as in `withdraw_item`, so that the two cannot deadlock.
+    await lock_row(session, model, item_id)
+    statement = delete(Withdrawal).filter_by(kind=kind, item_id=item_id)
+    if origin == "source":
+        statement = statement.where(Withdrawal.is_from_source)
+    if await session.scalar(statement.returning(Withdrawal.item_id)) is None:
+        return False
+    await session.execute(update(model).where(model.id == item_id).values(withdrawn_at=None))
+    return True

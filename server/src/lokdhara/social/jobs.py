@@ -1,3 +1,0 @@
-from lokdhara.jobs import Job
-
-JOBS: list[Job] = []
