@@ -6,7 +6,7 @@ from typing import Literal
 
 from dev.artwork.rendering import render_template
 
-ICON_DIRECTORY = Path(__file__).parents[3] / "assets" / "images"
+APP_IMAGE_DIRECTORY = Path(__file__).parents[3] / "assets" / "images"
 
 
 @dataclass(frozen=True)
@@ -35,4 +35,4 @@ ICONS = (
 def write_icons() -> None:
     for icon in ICONS:
         image = render_template("icon.svg.j2", width=icon.width, icon=icon)
-        image.save(ICON_DIRECTORY / f"{icon.name}.png", optimize=True)
+        image.save(APP_IMAGE_DIRECTORY / f"{icon.name}.png", optimize=True)

@@ -1,7 +1,9 @@
-"""Renders the sample content's illustrations."""
+"""Renders the sample content's illustrations and the app's live TV poster."""
 
+import shutil
 from pathlib import Path
 
+from dev.artwork.icons import APP_IMAGE_DIRECTORY
 from dev.artwork.rendering import TEMPLATE_DIRECTORY, render_template
 
 IMAGE_DIRECTORY = Path(__file__).parents[1] / "media" / "images"
@@ -23,3 +25,4 @@ def write_illustrations() -> None:
     IMAGE_DIRECTORY.mkdir(parents=True, exist_ok=True)
     for scene in list_scenes():
         write_illustration(scene)
+    shutil.copyfile(IMAGE_DIRECTORY / "news-studio.webp", APP_IMAGE_DIRECTORY / "live-poster.webp")
