@@ -23,6 +23,7 @@ from lokdhara.resources import Resources, create_resources
 from lokdhara.search.router import router as search_router
 from lokdhara.settings import load_settings
 from lokdhara.social.router import router as social_router
+from lokdhara.sources.config import load_sources_config
 from lokdhara.videos.router import router as videos_router
 from lokdhara.weather.router import router as weather_router
 
@@ -47,7 +48,10 @@ ROUTERS = [
 def create_app() -> FastAPI:
     """Create the API from the environment: `uvicorn lokdhara.main:create_app --factory`."""
     configure_logging()
-    return build_app(create_resources(load_settings()))
+    settings = load_settings()
+    # An invalid SOURCES_FILE must stop the start-up, not the first publish request.
+    load_sources_config(settings.sources_file)
+    return build_app(create_resources(settings))
 
 
 def build_app(resources: Resources) -> FastAPI:

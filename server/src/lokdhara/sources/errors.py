@@ -7,7 +7,7 @@ class SourceError(Exception):
     """The source could not be read. The poll stops and the next one retries."""
 
 
-class InvalidItemError(Exception):
+class InvalidItemError(ValueError):
     """One item cannot be imported. The poll skips it and continues."""
 
 

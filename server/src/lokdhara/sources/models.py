@@ -36,11 +36,12 @@ class ImportRecord(Base):
     item_id: Mapped[str] = mapped_column(ID_TYPE, primary_key=True)
     source_id: Mapped[str] = mapped_column(ID_TYPE)
     guid: Mapped[str]
-    first_seen_at: Mapped[datetime]
-    # The time that the source states. `published_at` differs if it was absent or in the future.
     source_time: Mapped[datetime | None]
+    # `source_time`, or the time first seen if `source_time` was absent or in the future.
     published_at: Mapped[datetime]
     content_digest: Mapped[str | None]
+    # The item is imported again when one of these is added to IMAGE_HOSTS.
+    refused_image_hosts: Mapped[list[str]] = mapped_column(JSONB, default=list)
     # WordPress only: shows from a listing whether the post must be downloaded again.
     revision: Mapped[str | None]
     is_retracted: Mapped[bool] = mapped_column(default=False)

@@ -1,0 +1,1 @@
+"""RSS, Media RSS and Atom sources."""

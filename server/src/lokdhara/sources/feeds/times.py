@@ -1,0 +1,64 @@
+"""Reads feed timestamps. feedparser's own reader takes IST and a missing zone as UTC."""
+
+import re
+from datetime import UTC, datetime, timedelta, timezone, tzinfo
+
+from dateutil import parser as date_parser
+
+# The zone names of RFC 822, plus India's. dateutil resolves UTC, GMT and Z itself.
+ZONE_OFFSET_HOURS = {
+    "IST": 5.5,
+    "UT": 0,
+    "EST": -5,
+    "EDT": -4,
+    "CST": -6,
+    "CDT": -5,
+    "MST": -7,
+    "MDT": -6,
+    "PST": -8,
+    "PDT": -7,
+}
+
+# The weekday is redundant, and is often localised or abbreviated in a non-standard way.
+WEEKDAY_PATTERN = re.compile(r"^[^\d\s,]+,")
+ZONE_COMMENT_PATTERN = re.compile(r"\(.*\)$")
+# dateutil follows POSIX, where GMT+5:30 is west of Greenwich. Feeds mean east.
+OFFSET_PREFIX_PATTERN = re.compile(r"(?:GMT|UTC|IST)\s*(?=[+-]\d)")
+YEAR_FIRST_PATTERN = re.compile(r"\s*\d{4}")
+UNIX_TIME_PATTERN = re.compile(r"(?P<seconds>1\d{9})(?:\d{3})?")
+UNIX_EPOCH_YEAR = 1970
+
+
+def parse_feed_time(text: str, *, time_zone: tzinfo, day_first: bool) -> datetime:
+    """Return `text` in UTC, or raise ValueError.
+
+    `time_zone` applies when `text` names no zone. `day_first` decides dates such as 04/03/2027.
+    """
+    text = text.strip()
+    if unix_time := UNIX_TIME_PATTERN.fullmatch(text):
+        return datetime.fromtimestamp(int(unix_time["seconds"]), UTC)
+    for pattern in (WEEKDAY_PATTERN, ZONE_COMMENT_PATTERN, OFFSET_PREFIX_PATTERN):
+        text = pattern.sub("", text)
+
+    def resolve_zone(name: str | None, offset_seconds: int | None) -> tzinfo:
+        if offset_seconds is not None:
+            return timezone(timedelta(seconds=offset_seconds))
+        if name is None:
+            return time_zone
+        if name not in ZONE_OFFSET_HOURS:
+            raise ValueError(f"unknown time zone {name}")
+        return timezone(timedelta(hours=ZONE_OFFSET_HOURS[name]))
+
+    try:
+        parsed_time = date_parser.parse(
+            text,
+            default=datetime(UNIX_EPOCH_YEAR, 1, 1, tzinfo=time_zone),
+            dayfirst=day_first and not YEAR_FIRST_PATTERN.match(text),
+            tzinfos=resolve_zone,
+        )
+        # Content systems write the Unix epoch or year 1 for a date that is not set.
+        if parsed_time.year <= UNIX_EPOCH_YEAR:
+            raise ValueError("the year is missing or a placeholder")
+        return parsed_time.astimezone(UTC)
+    except OverflowError as error:
+        raise ValueError("a number is out of range") from error

@@ -1,0 +1,1 @@
+"""WordPress REST API sources."""
