@@ -1,0 +1,1 @@
+"""The sample content, and the stand-in content system that serves it."""
