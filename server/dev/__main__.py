@@ -6,13 +6,15 @@ import signal
 from contextlib import suppress
 from typing import Annotated
 
+import httpx
 import structlog
 import typer
 
 from dev.database import check_database_server
-from dev.environment import get_host, get_ports, load_environment_file
+from dev.environment import get_host, get_ports, load_environment_file, require_publish_token
 from dev.errors import StartupError
 from dev.network import Listeners, open_listeners
+from dev.publish_alert import AlertNotPublishedError, publish_alert
 from dev.stack import run_stack
 from lokdhara.settings import load_settings
 
@@ -34,6 +36,27 @@ def start_stack(
 def check_database() -> None:
     """Check that PostgreSQL answers at DATABASE_URL."""
     asyncio.run(check_database_server(load_settings().database_url.get_secret_value()))
+
+
+@app.command("alert")
+def send_alert(
+    lang: Annotated[str, typer.Option(help="Language of the newest article: en or hi.")] = "en",
+    article_id: Annotated[str | None, typer.Option(help="Default: the newest article.")] = None,
+    title: Annotated[str | None, typer.Option(help="Default: the article's title.")] = None,
+) -> None:
+    """Publish a breaking alert to the running stack."""
+    asyncio.run(_send_alert(lang=lang, article_id=article_id, title=title))
+
+
+async def _send_alert(*, lang: str, article_id: str | None, title: str | None) -> None:
+    async with httpx.AsyncClient(
+        base_url=f"http://{get_host()}:{get_ports().api}",
+        headers={"Authorization": f"Bearer {require_publish_token(load_settings())}"},
+        trust_env=False,
+    ) as client:
+        alert = await publish_alert(client, lang=lang, article_id=article_id, title=title)
+    typer.echo(f"Published alert {alert.id} ({alert.lang}): {alert.title}")
+    typer.echo("An open app with alerts on in that language shows it within 30 seconds.")
 
 
 async def _run_until_signal(listeners: Listeners, *, reset: bool) -> None:
@@ -79,5 +102,5 @@ if __name__ == "__main__":
     _configure_console_logging()
     try:
         app()
-    except StartupError as error:
+    except (StartupError, AlertNotPublishedError) as error:
         raise SystemExit(str(error)) from None
