@@ -1,0 +1,46 @@
+import * as NetInfo from '@react-native-community/netinfo';
+import { addNetworkStateListener, getNetworkStateAsync, NetworkStateType } from 'expo-network';
+
+import type { ConnectionType } from '@/domain/image-policy';
+
+export type NetworkState = { isConnected: boolean; type: ConnectionType; is2g: boolean };
+
+export type NetworkService = {
+  getState: () => Promise<NetworkState>;
+  /**
+   * Calls `listener` when the state may have changed. It gets no payload, because events queued
+   * while the app was in the background are stale. Returns the unsubscribe function.
+   */
+  addChangeListener: (listener: () => void) => () => void;
+};
+
+const CONNECTION_TYPES: Partial<Record<NetworkStateType, ConnectionType>> = {
+  [NetworkStateType.WIFI]: 'wifi',
+  [NetworkStateType.ETHERNET]: 'wifi',
+  [NetworkStateType.CELLULAR]: 'cellular',
+};
+
+/** expo-network never reports the cellular generation, so that alone comes from netinfo. */
+export function createDeviceNetwork(): NetworkService {
+  // By default netinfo polls a Google address on iOS.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+
+  return {
+    async getState() {
+      const [state, netInfo] = await Promise.all([getNetworkStateAsync(), NetInfo.fetch()]);
+      return {
+        isConnected: state.isConnected ?? true,
+        type: CONNECTION_TYPES[state.type ?? NetworkStateType.UNKNOWN] ?? 'other',
+        is2g: netInfo.type === 'cellular' && netInfo.details.cellularGeneration === '2g',
+      };
+    },
+    addChangeListener(listener) {
+      const subscription = addNetworkStateListener(() => listener());
+      const removeNetInfoListener = NetInfo.addEventListener(() => listener());
+      return () => {
+        subscription.remove();
+        removeNetInfoListener();
+      };
+    },
+  };
+}
