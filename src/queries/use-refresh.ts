@@ -1,0 +1,10 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+
+/** Backs pull to refresh and Retry: refetches every query that a mounted screen uses. */
+export function useRefresh(): { isRefreshing: boolean; refresh: () => void } {
+  const queryClient = useQueryClient();
+  const { mutate, isPending } = useMutation({
+    mutationFn: () => queryClient.refetchQueries({ type: 'active' }, { cancelRefetch: false }),
+  });
+  return { isRefreshing: isPending, refresh: () => mutate() };
+}

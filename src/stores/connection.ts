@@ -1,0 +1,54 @@
+import { create } from 'zustand';
+
+import { type ConnectionQuality, shouldLoadImages } from '@/domain/image-policy';
+import { classifyTransfer, type Transfer } from '@/domain/link-speed';
+import type { NetworkState } from '@/services/network';
+
+import { useSettings } from './settings';
+
+export type ConnectionState = NetworkState & {
+  /** False from a request that got no reply until the next one that does. */
+  isApiReachable: boolean;
+  /** When an image last showed a slow link, in epoch milliseconds. */
+  slowMeasuredAt: number | null;
+};
+
+export const useConnection = create<ConnectionState>(() => ({
+  isConnected: true,
+  type: 'other',
+  is2g: false,
+  isApiReachable: true,
+  slowMeasuredAt: null,
+}));
+
+export function selectIsOnline(state: ConnectionState): boolean {
+  return state.isConnected && state.isApiReachable;
+}
+
+export function selectIsSlow(state: ConnectionState): boolean {
+  return state.is2g || state.slowMeasuredAt !== null;
+}
+
+export function selectQuality(state: ConnectionState): ConnectionQuality {
+  return { type: state.type, isSlow: selectIsSlow(state) };
+}
+
+export function useIsOnline(): boolean {
+  return useConnection(selectIsOnline);
+}
+
+export function useIsSlowNetwork(): boolean {
+  return useConnection(selectIsSlow);
+}
+
+/** Returns whether the image mode allows downloads on the current connection. */
+export function useShouldLoadImages(): boolean {
+  const imageMode = useSettings((settings) => settings.imageMode);
+  return useConnection((state) => shouldLoadImages(imageMode, selectQuality(state)));
+}
+
+export function recordImageTransfer(transfer: Transfer): void {
+  const speed = classifyTransfer(transfer);
+  if (speed === 'unknown') return;
+  useConnection.setState({ slowMeasuredAt: speed === 'slow' ? Date.now() : null });
+}

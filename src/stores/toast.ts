@@ -1,0 +1,14 @@
+import { create } from 'zustand';
+
+export type Toast = { message: string; action?: { label: string; onPress: () => void } };
+
+export const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }));
+
+/** Shows `message`, replacing the current toast. */
+export function showToast(message: string, action?: Toast['action']): void {
+  useToast.setState({ toast: { message, action } });
+}
+
+export function hideToast(): void {
+  useToast.setState({ toast: null });
+}

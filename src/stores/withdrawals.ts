@@ -1,0 +1,59 @@
+import * as v from 'valibot';
+
+import type { Withdrawal } from '@/api/types';
+import type { ItemKind } from '@/domain/retention';
+import type { FileService } from '@/services/files';
+
+import { removeCachedArticles } from './article-cache';
+import { markBookmarkWithdrawn } from './bookmarks';
+import { createPersistedStore } from './persisted-store';
+
+/** The ids of the items that the newsroom has withdrawn, by kind. Lists leave them out. */
+export const useWithdrawals = createPersistedStore<Record<ItemKind, string[]>>({
+  name: 'withdrawals',
+  version: 1,
+  schema: v.object({ article: v.array(v.string()), video: v.array(v.string()) }),
+  initialState: { article: [], video: [] },
+});
+
+/** Returns `items` without those that the newsroom has withdrawn. */
+export function useUnwithdrawnItems<Item extends { id: string }>(
+  kind: ItemKind,
+  items: Item[],
+): Item[] {
+  const withdrawnIds = useWithdrawals((state) => state[kind]);
+  return items.filter(({ id }) => !withdrawnIds.includes(id));
+}
+
+/** Applies the reply of GET /withdrawals. An item that it omits has been published again. */
+export async function replaceWithdrawals(
+  files: FileService,
+  withdrawals: Withdrawal[],
+): Promise<void> {
+  for (const kind of ['article', 'video'] as const) {
+    const itemIds = withdrawals
+      .filter((withdrawal) => withdrawal.kind === kind)
+      .map(({ id }) => id);
+    await applyWithdrawnIds(files, kind, itemIds);
+  }
+}
+
+/** Applies a 410 reply for one item. */
+export async function addWithdrawal(
+  files: FileService,
+  kind: ItemKind,
+  itemId: string,
+): Promise<void> {
+  await applyWithdrawnIds(files, kind, [...new Set([...useWithdrawals.getState()[kind], itemId])]);
+}
+
+async function applyWithdrawnIds(
+  files: FileService,
+  kind: ItemKind,
+  itemIds: string[],
+): Promise<void> {
+  const hasChanged = itemIds.join() !== useWithdrawals.getState()[kind].join();
+  if (hasChanged) await useWithdrawals.saveState({ [kind]: itemIds });
+  if (kind === 'article') await removeCachedArticles(files, itemIds);
+  await Promise.all(itemIds.map((itemId) => markBookmarkWithdrawn(files, kind, itemId)));
+}
