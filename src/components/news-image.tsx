@@ -1,0 +1,121 @@
+import { Image, type ImageLoadEventData } from 'expo-image';
+import { useRef } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { useTranslation } from '@/locales/use-translation';
+import { recordImageTransfer } from '@/stores/connection';
+import { IMAGE_ASPECT_RATIO, spacing } from '@/theme/metrics';
+import { useTheme } from '@/theme/use-theme';
+
+import { AppText } from './app-text';
+import { Icon } from './icon';
+import { Touchable } from './touchable';
+import { type NewsImageSource, type NewsImageState, useNewsImage } from './use-news-image';
+
+const FADE_DURATION_MS = 200;
+
+type NewsImageProps = NewsImageSource & {
+  aspectRatio?: number;
+  /** Without it the image is decorative. */
+  alt?: string | null;
+  onLoad?: (size: { width: number; height: number }) => void;
+  style?: StyleProp<ViewStyle>;
+};
+
+/** Every picture from the API: it fades in over a reserved box and follows the data saver. */
+export function NewsImage({ url, usage, ...props }: NewsImageProps) {
+  const image = useNewsImage({ url, usage, width: props.width });
+  return <NewsImageView image={image} {...props} />;
+}
+
+type NewsImageViewProps = Omit<NewsImageProps, 'url' | 'usage'> & {
+  image: NewsImageState;
+  /** A card is one focus stop, so it offers the placeholder's action itself: see ImageCard. */
+  isInCard?: boolean;
+};
+
+export function NewsImageView({
+  image,
+  width,
+  aspectRatio = IMAGE_ASPECT_RATIO,
+  alt,
+  isInCard = false,
+  onLoad,
+  style,
+}: NewsImageViewProps) {
+  const { colors } = useTheme();
+  const transferRef = useRef({ startTime: 0, byteCount: 0 });
+  const uri = image.remoteUrl ?? image.localUri;
+
+  function handleLoad({ cacheType, source }: ImageLoadEventData) {
+    const { startTime, byteCount } = transferRef.current;
+    if (image.remoteUrl && cacheType === 'none' && byteCount > 0) {
+      recordImageTransfer({ byteCount, durationMs: Date.now() - startTime });
+    }
+    image.handleLoad();
+    onLoad?.(source);
+  }
+
+  return (
+    <View
+      style={[styles.box, { width, aspectRatio, backgroundColor: colors.surfaceRaised }, style]}
+    >
+      {uri && (
+        <Image
+          testID="news-image"
+          source={{ uri }}
+          recyclingKey={uri}
+          placeholder={image.remoteUrl && image.localUri ? { uri: image.localUri } : null}
+          placeholderContentFit="cover"
+          alt={alt ?? ''}
+          accessible={Boolean(alt)}
+          cachePolicy={image.remoteUrl ? 'memory-disk' : 'memory'}
+          transition={image.localUri ? 0 : FADE_DURATION_MS}
+          onLoadStart={() => {
+            transferRef.current = { startTime: Date.now(), byteCount: 0 };
+          }}
+          onProgress={({ loaded }) => {
+            transferRef.current.byteCount = loaded;
+          }}
+          onLoad={handleLoad}
+          onError={image.handleError}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      {!uri && image.status !== 'pending' && <ImagePlaceholder image={image} isInCard={isInCard} />}
+    </View>
+  );
+}
+
+function ImagePlaceholder({ image, isInCard }: { image: NewsImageState; isInCard: boolean }) {
+  const { t } = useTranslation();
+  const icon = (
+    <Icon
+      name={image.status === 'failed' ? 'refresh' : 'image-outline'}
+      size={22}
+      color="textSecondary"
+    />
+  );
+  if (!image.requestImage) return <View style={styles.placeholder}>{icon}</View>;
+
+  return (
+    <Touchable
+      role={isInCard ? 'none' : 'button'}
+      aria-label={t('common.image.load')}
+      aria-hidden={isInCard}
+      tabIndex={isInCard ? -1 : 0}
+      onPress={image.requestImage}
+      style={styles.placeholder}
+    >
+      {icon}
+      <AppText variant="caption" color="textSecondary" allowFontScaling={false}>
+        {t(image.status === 'failed' ? 'common.image.tapToRetry' : 'common.image.tapToLoad')}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { overflow: 'hidden' },
+  placeholder: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
+});

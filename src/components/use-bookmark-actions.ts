@@ -1,0 +1,38 @@
+import { useTranslation } from '@/locales/use-translation';
+import { useServices } from '@/services/services';
+import type { Bookmark } from '@/stores/bookmark-files';
+import {
+  addBookmark,
+  type BookmarkContent,
+  findBookmark,
+  removeBookmark,
+  restoreBookmark,
+} from '@/stores/bookmarks';
+import { showToast } from '@/stores/toast';
+
+type BookmarkActions = {
+  toggleBookmark: (content: BookmarkContent) => Promise<void>;
+  removeWithUndo: (bookmark: Bookmark) => Promise<void>;
+};
+
+/** Bookmark changes with their toasts. */
+export function useBookmarkActions(): BookmarkActions {
+  const { t } = useTranslation();
+  const services = useServices();
+
+  async function removeWithUndo(bookmark: Bookmark) {
+    if (!(await removeBookmark(bookmark))) return;
+    showToast(t('common.bookmark.removed'), {
+      label: t('common.undo'),
+      onPress: () => void restoreBookmark(bookmark),
+    });
+  }
+
+  async function toggleBookmark(content: BookmarkContent) {
+    const bookmark = findBookmark(content.kind, content.snapshot.id);
+    if (bookmark) await removeWithUndo(bookmark);
+    else if (await addBookmark(services, content)) showToast(t('common.bookmark.added'));
+  }
+
+  return { toggleBookmark, removeWithUndo };
+}
