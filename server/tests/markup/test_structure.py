@@ -103,7 +103,9 @@ def test_resolves_link(reference, expected):
     )
 
 
-@pytest.mark.parametrize("reference", ["#note-1", "", "https://[broken"])
+@pytest.mark.parametrize(
+    "reference", ["#note-1", "", "https://[broken", "https://a.example:99999/"]
+)
 def test_unwraps_link_that_app_cannot_open(reference):
     assert normalize_html(f'<a href="{reference}">More</a>') == "<p>More</p>"
 
@@ -177,6 +179,10 @@ def test_accepts_200_nesting_levels(tag):
     assert "<p>Text</p>" in normalize_html(f"<{tag}>" * 200 + "Text")
 
 
+def test_word_breaks_do_not_count_as_nesting():
+    assert normalize_html("a<wbr>" * 300) == f"<p>{'a' * 300}</p>"
+
+
 @pytest.mark.parametrize("depth", [201, 100_000])
 def test_refuses_more_than_200_nesting_levels(depth):
     with pytest.raises(NestingLimitError, match="200 levels"):
@@ -236,6 +242,10 @@ def test_refuses_more_than_200_nesting_levels(depth):
 )
 def test_converts_embed_to_one_iframe(html, source, title):
     assert normalize_html(html) == f'<iframe src="{source}" title="{title}"></iframe>'
+
+
+def test_removes_tracking_frame():
+    assert normalize_html('<iframe src="/count" width="0" height="0"></iframe>') == ""
 
 
 def test_keeps_quoted_post_without_permalink_as_quote():

@@ -65,5 +65,4 @@ def _select_lead_image(
     if lead_url is None:
         return None
     copies = (image for image, url in image_urls.items() if is_same_image(url, lead_url))
-    descriptions = filter(None, map(get_image_description, copies))
-    return LeadImage(url=lead_url, alt=next(descriptions, None))
+    return LeadImage(url=lead_url, alt=next(map(get_image_description, copies), None))

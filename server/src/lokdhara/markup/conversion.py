@@ -6,7 +6,7 @@ from dataclasses import dataclass, replace
 
 from lxml.html import HtmlElement
 
-from lokdhara.markup.embeds import convert_embed, is_duplicate_embed
+from lokdhara.markup.embeds import convert_embed, is_invisible_frame
 from lokdhara.markup.images import get_image_attributes, is_figure, is_figure_caption
 from lokdhara.markup.nodes import (
     LINE_BREAK,
@@ -77,7 +77,7 @@ def _convert_text(text: str | None, context: _Context) -> list[Node]:
 
 
 def _convert_element(element: HtmlElement, context: _Context) -> Sequence[Node]:
-    if is_duplicate_embed(element):
+    if is_invisible_frame(element):
         return []
     if embed := convert_embed(element, base_url=context.base_url):
         return [embed]

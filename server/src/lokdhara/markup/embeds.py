@@ -6,7 +6,7 @@ import httpx
 from lxml.html import HtmlElement
 
 from lokdhara.markup.nodes import Block
-from lokdhara.markup.parsing import get_class_names
+from lokdhara.markup.parsing import get_class_names, has_icon_size
 from lokdhara.markup.text import collapse_whitespace, get_element_text
 from lokdhara.markup.urls import resolve_http_url
 
@@ -22,36 +22,42 @@ _PERMALINK_ATTRIBUTES = ("data-instgrm-permalink", "data-text-post-permalink", "
 
 def convert_embed(element: HtmlElement, *, base_url: str) -> Block | None:
     """Return an `iframe` block if `element` is a player, a quoted post or an oEmbed URL."""
-    class_names = get_class_names(element)
-    if element.tag in _PLAYER_TAGS:
-        title = collapse_whitespace(element.get("title", ""))
-        references = [element.get("data-src", ""), element.get("src", "")]
-        references += [source.get("src", "") for source in element.iter("source")]
-    elif class_names & _POST_CLASS_NAMES:
-        title = get_element_text(element)
-        references = [element.get(name, "") for name in _PERMALINK_ATTRIBUTES]
-        # A quoted post ends with its permalink.
-        references += reversed([link.get("href", "") for link in element.iter("a")])
-    elif "wp-block-embed__wrapper" in class_names and len(element) == 0:
-        # WordPress leaves the bare URL when it cannot reach the oEmbed provider.
-        title = ""
-        references = [text for text in [get_element_text(element)] if text.startswith("http")]
-    else:
-        return None
-
-    for reference in references:
+    for reference in _list_references(element):
         if url := resolve_http_url(reference, base_url=base_url):
-            return _build_embed(httpx.URL(url), title=title)
+            # Web views on Android and iOS refuse cleartext HTTP.
+            source = httpx.URL(url).copy_with(scheme="https")
+            title = _get_title(element) or source.host
+            return Block("iframe", attributes={"src": str(source), "title": title})
     return None
 
 
-def is_duplicate_embed(element: HtmlElement) -> bool:
-    """Return whether `element` is the iframe that WordPress adds after a quote of the same post."""
-    return element.tag == "iframe" and "wp-embedded-content" in get_class_names(element)
+def is_invisible_frame(element: HtmlElement) -> bool:
+    """Return whether `element` is a tracking frame, or WordPress's frame for a quoted post."""
+    return element.tag == "iframe" and (
+        has_icon_size(element) or "wp-embedded-content" in get_class_names(element)
+    )
 
 
-def _build_embed(url: httpx.URL, *, title: str) -> Block:
-    # Web views on Android and iOS refuse cleartext HTTP.
-    source = str(url.copy_with(scheme="https"))
-    short_title = textwrap.shorten(title, MAX_EMBED_TITLE_LENGTH, placeholder="…")
-    return Block("iframe", attributes={"src": source, "title": short_title or url.host})
+def _list_references(element: HtmlElement) -> list[str]:
+    """Return the candidates for the embed's URL, best first. Other elements have none."""
+    if element.tag in _PLAYER_TAGS:
+        source_references = element.xpath("descendant::source[@src][1]/@src")
+        return [element.get("data-src", ""), element.get("src", ""), *source_references]
+    if _is_quoted_post(element):
+        # A quoted post ends with its permalink.
+        link_references = element.xpath("descendant::a[last()]/@href")
+        return [*(element.get(name, "") for name in _PERMALINK_ATTRIBUTES), *link_references]
+    if "wp-block-embed__wrapper" in get_class_names(element) and len(element) == 0:
+        # WordPress leaves the bare URL when it cannot reach the oEmbed provider.
+        text = get_element_text(element)
+        return [text] if text.startswith("http") else []
+    return []
+
+
+def _is_quoted_post(element: HtmlElement) -> bool:
+    return not _POST_CLASS_NAMES.isdisjoint(get_class_names(element))
+
+
+def _get_title(element: HtmlElement) -> str:
+    text = get_element_text(element) if _is_quoted_post(element) else element.get("title", "")
+    return textwrap.shorten(collapse_whitespace(text), MAX_EMBED_TITLE_LENGTH, placeholder="…")

@@ -6,12 +6,9 @@ from urllib.parse import parse_qsl, unquote, urlsplit
 
 from lxml.html import HtmlElement
 
-from lokdhara.markup.parsing import get_class_names, get_integer_attribute
+from lokdhara.markup.parsing import get_class_names, get_integer_attribute, has_icon_size
 from lokdhara.markup.text import collapse_whitespace, get_element_text, get_emoji_text
 from lokdhara.markup.urls import resolve_http_url
-
-# The app draws every image at full width, which suits no tracking pixel, spacer or icon.
-MAX_ICON_PIXELS = 32
 
 # Lazy loaders keep a placeholder in `src`, so their attributes come first.
 _SOURCE_ATTRIBUTES = ("data-src", "data-lazy-src", "data-original", "src")
@@ -81,9 +78,8 @@ def _get_image_key(url: str) -> tuple[str, list[tuple[str, str]]]:
 
 
 def _is_decoration(image: HtmlElement) -> bool:
-    sizes = (get_integer_attribute(image, "width"), get_integer_attribute(image, "height"))
-    is_icon = any(size is not None and size <= MAX_ICON_PIXELS for size in sizes)
-    return is_icon or get_emoji_text(image) is not None
+    """The app draws every image at full width, which suits no tracking pixel, icon or emoji."""
+    return has_icon_size(image) or get_emoji_text(image) is not None
 
 
 def _resolve_image_url(image: HtmlElement, *, base_url: str) -> str | None:

@@ -7,6 +7,7 @@ from lxml import etree
 from lxml.html import HtmlElement
 
 MAX_NESTING_DEPTH = 200
+MAX_ICON_PIXELS = 32
 
 # Elements that start a new line in a browser.
 BLOCK_LEVEL_TAGS = frozenset(
@@ -24,7 +25,8 @@ _NON_CONTENT_TAGS = frozenset(
     | {"del", "s", "strike"}
 )
 _HIDDEN_STYLE = re.compile(r"display\s*:\s*none", re.IGNORECASE)
-_DOCUMENT_END_TAG = re.compile(r"</(?:body|html)\s*>", re.IGNORECASE)
+# libxml2 discards whatever follows </body> or </html>, and nests whatever follows <wbr>.
+_MISPARSED_TAG = re.compile(r"<(?:/body|/html|wbr)\s*>", re.IGNORECASE)
 _INVALID_CHARACTER = re.compile(r"[\x00-\x08\x0e-\x1f\ud800-\udfff\ufeff\ufffe\uffff]")
 _INTEGER_VALUE = re.compile(r"([0-9]{1,5})(?:px)?")
 _REMOVED_TAG = "removed-element"
@@ -40,8 +42,7 @@ def parse_html(html: str) -> HtmlElement:
 
     Raises NestingLimitError past MAX_NESTING_DEPTH, so callers may recurse over the result.
     """
-    # libxml2 discards whatever follows </body> or </html>.
-    content = _DOCUMENT_END_TAG.sub("", remove_invalid_characters(html))
+    content = _MISPARSED_TAG.sub("", remove_invalid_characters(html))
     parser = lxml.html.HTMLParser(encoding="utf-8", remove_comments=True, remove_pis=True)
     body = lxml.html.document_fromstring(f"<html><body>{content}".encode(), parser=parser)[0]
     _check_nesting_depth(body)
@@ -59,8 +60,13 @@ def get_integer_attribute(element: HtmlElement, name: str) -> int | None:
     return int(match[1]) if match else None
 
 
+def has_icon_size(element: HtmlElement) -> bool:
+    sizes = (get_integer_attribute(element, name) for name in ("width", "height"))
+    return any(size is not None and size <= MAX_ICON_PIXELS for size in sizes)
+
+
 def remove_invalid_characters(text: str) -> str:
-    """Remove control characters and surrogates. Parsed text can hold them as `&#1;` does."""
+    """Remove control characters and surrogates. Entities such as `&#1;` add them in parsing."""
     return _INVALID_CHARACTER.sub("", text)
 
 

@@ -1,14 +1,10 @@
 """Resolution of the URLs that HTML attributes hold."""
 
-import re
-
 import httpx
+from pydantic import AnyHttpUrl
 
 CONTACT_SCHEMES = ("mailto", "tel")
 HTTP_SCHEMES = ("http", "https")
-
-# httpx percent-encodes invalid characters in a host instead of raising.
-_VALID_HOST = re.compile(r"[^%\\^|]+")
 
 
 def resolve_http_url(reference: str, *, base_url: str) -> str | None:
@@ -18,7 +14,9 @@ def resolve_http_url(reference: str, *, base_url: str) -> str | None:
         return None
     try:
         url = httpx.URL(base_url).join(reference)
-        return str(url) if url.scheme in HTTP_SCHEMES and _VALID_HOST.fullmatch(url.host) else None
+        # httpx accepts hosts and ports that browsers and the sanitiser refuse.
+        AnyHttpUrl(str(url))
+        return str(url) if url.host else None
     except (httpx.InvalidURL, ValueError):
         return None
 
