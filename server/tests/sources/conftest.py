@@ -2,7 +2,8 @@ import pytest
 
 from lokdhara.sources.config import load_sources_config
 from lokdhara.sources.jobs import create_jobs
-from tests.sources.sources_files import CATEGORIES_TOML
+from tests.sources.sources_files import CATEGORIES_TOML, build_source_table
+from tests.sources.wordpress_site import WordPressSite
 
 
 @pytest.fixture
@@ -25,3 +26,10 @@ def poll_sources(resources):
             await job.run(resources)
 
     return run_jobs_once
+
+
+@pytest.fixture
+def site(http_server, configure_sources):
+    site = WordPressSite(http_server)
+    configure_sources(build_source_table(format="wordpress", url=site.url))
+    return site

@@ -36,7 +36,7 @@ def build_rss(*items):
 </rss>"""
 
 
-def read_feed(document, *, kind="article", lang="en", content_type=None, **source_fields):
+def read_feed(document, *, kind="article", lang="en", **source_fields):
     config = SourceConfig(
         id="website",
         format="feed",
@@ -48,7 +48,7 @@ def read_feed(document, *, kind="article", lang="en", content_type=None, **sourc
     )
     category = CategoryConfig(id="news", section="read", lang=lang, name="News")
     content = document.encode() if isinstance(document, str) else document
-    entries = parse_feed(content, feed_url=FEED_URL, content_type=content_type)
+    entries = parse_feed(content, feed_url=FEED_URL)
     return convert_entries(entries, source=Source(config=config, categories=[category]), now=NOW)
 
 

@@ -86,6 +86,18 @@ async def test_imports_social_post(configure_sources, feed_url, import_items, cl
     assert post["text"] == "नहर खुल गई"
 
 
+@pytest.mark.parametrize("content_type", ["text/xml", "text/html", "text/xml; charset=ISO-8859-1"])
+async def test_reads_hindi_under_inaccurate_content_type(
+    http_server, poll_sources, client, content_type
+):
+    document = build_rss(build_item(title="नहर खुली, पहला पाठ"))
+    http_server.set_reply("/feed", body=document, headers={"Content-Type": content_type})
+
+    await poll_sources()
+
+    assert await list_titles(client) == ["नहर खुली, पहला पाठ"]
+
+
 async def test_creates_categories_in_file_order(import_items, client):
     await import_items()
 

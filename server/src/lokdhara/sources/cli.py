@@ -69,16 +69,14 @@ def preview_feed(
 def _read_entries(file_or_url: str) -> list[FeedEntry]:
     if is_http_url(file_or_url):
         return asyncio.run(_download_entries(file_or_url))
-    return parse_feed(Path(file_or_url).read_bytes(), feed_url="", content_type=None)
+    return parse_feed(Path(file_or_url).read_bytes(), feed_url="")
 
 
 async def _download_entries(url: str) -> list[FeedEntry]:
     async with create_http_client() as client:
         download = await download_source_url(client, url)
     download.raise_for_status()
-    return parse_feed(
-        download.content, feed_url=download.url, content_type=download.headers.get("Content-Type")
-    )
+    return parse_feed(download.content, feed_url=download.url)
 
 
 def _format_item(item: SourceItem, *, source_id: str) -> str:

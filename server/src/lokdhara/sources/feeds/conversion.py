@@ -94,17 +94,20 @@ def _build_article(entry: FeedEntry, *, source: Source, published_at: datetime) 
     category = source.select_category(entry.category_labels)
     summary = html_to_short_text(entry.summary_html)
     content_text = html_to_text(entry.content_html)
-    # Some feeds put only a photo or an ellipsis in content:encoded.
+    # Some feeds put only a photo, a player or an ellipsis in content:encoded.
     has_content = any(character.isalnum() for character in content_text)
-    image_url = _find_image_url(entry, fallback_html=entry.summary_html if has_content else "")
+    if has_content:
+        body_html = entry.content_html
+    else:
+        body_html = entry.summary_html if content_text else entry.content_html + entry.summary_html
     return ArticleInput(
         lang=category.lang,
         category_id=category.id,
         title=html_to_text(entry.title_html),
         summary=summary,
-        body_html=entry.content_html if has_content else entry.content_html + entry.summary_html,
+        body_html=body_html,
         is_excerpt=not has_content or content_text == summary,
-        image_url=image_url,
+        image_url=_find_image_url(entry, fallback_html=entry.summary_html),
         image_alt=html_to_short_text(entry.media_description_html),
         share_url=entry.link,
         published_at=published_at,

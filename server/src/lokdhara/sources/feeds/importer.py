@@ -28,12 +28,7 @@ async def import_feed(resources: Resources, *, source: Source) -> PollResult | N
     download.raise_for_status()
 
     # A large feed takes seconds to parse, during which the event loop serves the other jobs.
-    entries = await asyncio.to_thread(
-        parse_feed,
-        download.content,
-        feed_url=download.url,
-        content_type=download.headers.get("Content-Type"),
-    )
+    entries = await asyncio.to_thread(parse_feed, download.content, feed_url=download.url)
     feed = await asyncio.to_thread(convert_entries, entries, source=source, now=resources.clock())
     rejected_items = await store_items(resources, source=source, items=feed.items)
     return PollResult(

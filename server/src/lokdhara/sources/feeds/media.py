@@ -3,8 +3,10 @@
 import mimetypes
 from collections.abc import Sequence
 from dataclasses import dataclass
+from urllib.parse import urlsplit
 
-HLS_MIME_TYPES = frozenset({"application/vnd.apple.mpegurl", "application/x-mpegurl"})
+HLS_MIME_TYPE = "application/vnd.apple.mpegurl"
+HLS_MIME_TYPES = frozenset({HLS_MIME_TYPE, "application/x-mpegurl"})
 # The progressive formats that both ExoPlayer and AVPlayer decode.
 PROGRESSIVE_MIME_TYPES = frozenset({"video/mp4", "video/quicktime", "video/x-m4v"})
 # A progressive file cannot adapt to the network, so a modest resolution is preferred.
@@ -25,9 +27,13 @@ class Attachment:
 
     @property
     def mime_type(self) -> str:
+        path = urlsplit(self.url).path
+        # Feed templates often declare one fixed type, such as video/mp4, for every URL.
+        if path.endswith(".m3u8"):
+            return HLS_MIME_TYPE
         if self.declared_mime_type not in ("", "application/octet-stream"):
             return self.declared_mime_type
-        return mimetypes.guess_type(self.url.partition("?")[0])[0] or ""
+        return mimetypes.guess_type(path)[0] or ""
 
     @property
     def is_image(self) -> bool:

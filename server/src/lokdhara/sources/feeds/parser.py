@@ -3,10 +3,8 @@
 import html
 import io
 import re
-import sys
 from dataclasses import dataclass
 from typing import Any
-from xml.sax.saxutils import unescape as unescape_xml
 
 import feedparser
 
@@ -14,10 +12,10 @@ from lokdhara.markup import resolve_http_url
 from lokdhara.sources.errors import SourceError
 from lokdhara.sources.feeds.footers import remove_content_footer, remove_summary_footer
 from lokdhara.sources.feeds.media import Attachment
+from lokdhara.sources.feeds.repairs import repair_document
 
-MEDIA_DESCRIPTION_TAG_PATTERN = re.compile(rb"(</?)media:description\b[^<>]*?(/?>)")
-CHARACTER_REFERENCE_PATTERN = re.compile(rb"&#(?:[xX]([0-9a-fA-F]{1,16})|([0-9]{1,16}));")
-SURROGATE_CODE_POINTS = range(0xD800, 0xE000)
+ESCAPED_AMPERSAND_PATTERN = re.compile(r"&(?:amp|#0*38|#x0*26);")
+LINE_BREAK_TAG_PATTERN = re.compile(r"<br\s*/?>", re.IGNORECASE)
 ROOT_END_TAG_PATTERN = re.compile(rb"</(?:\w+:)?(?:rss|feed|RDF)\s*>")
 DURATION_PATTERN = re.compile(r"(?:(?:(\d{1,3}):)?(\d{1,4}):)?(\d{1,6})(?:\.\d+)?")
 PIXEL_COUNT_PATTERN = re.compile(r"\d{1,6}")
@@ -39,13 +37,12 @@ class FeedEntry:
     is_truncated: bool
 
 
-def parse_feed(document: bytes, *, feed_url: str, content_type: str | None) -> list[FeedEntry]:
+def parse_feed(document: bytes, *, feed_url: str) -> list[FeedEntry]:
     """Parse RSS or Atom, well-formed or not. Raise SourceError if `document` is neither."""
     try:
         result = feedparser.parse(
             # A stream, because feedparser would try to open bytes as a file name.
-            io.BytesIO(_prepare_document(document)),
-            response_headers={"content-type": content_type} if content_type else None,
+            io.BytesIO(repair_document(document)),
             # Publishing does both, and needs the embeds and data-src that feedparser would remove.
             sanitize_html=False,
             resolve_relative_uris=False,
@@ -58,26 +55,13 @@ def parse_feed(document: bytes, *, feed_url: str, content_type: str | None) -> l
     is_truncated = bool(result.bozo) and not ROOT_END_TAG_PATTERN.search(document)
     if is_truncated and not result.entries:
         raise SourceError("the document is truncated before its first item")
-    site_url = resolve_http_url(result.feed.get("link") or "", base_url=feed_url) or feed_url
+    site_url = _resolve_url(_read_text(result.feed, "link"), base_url=feed_url) or feed_url
     return [
         _read_entry(
             entry, site_url=site_url, is_truncated=is_truncated and entry is result.entries[-1]
         )
         for entry in result.entries
     ]
-
-
-def _prepare_document(document: bytes) -> bytes:
-    # feedparser lets media:description, often a photo caption, replace the summary or the body.
-    # Under a name that it does not know, the element is kept apart as `media_caption`.
-    document = MEDIA_DESCRIPTION_TAG_PATTERN.sub(rb"\1media:caption\2", document)
-    return CHARACTER_REFERENCE_PATTERN.sub(_remove_invalid_reference, document).lstrip()
-
-
-def _remove_invalid_reference(match: re.Match[bytes]) -> bytes:
-    # One reference to an invalid code point makes feedparser raise for the whole document.
-    code_point = int(match[1], 16) if match[1] else int(match[2])
-    return b"" if code_point in SURROGATE_CODE_POINTS or code_point > sys.maxunicode else match[0]
 
 
 def _describe_document(document: bytes) -> str:
@@ -92,14 +76,13 @@ def _read_entry(entry: dict[str, Any], *, site_url: str, is_truncated: bool) -> 
     # feedparser also lists itunes:summary as content, with type text/plain.
     content = max(contents, key=lambda item: "html" in item["type"], default=None)
     return FeedEntry(
-        # In a malformed document, feedparser leaves the entities of a guid undecoded.
-        guid=unescape_xml(entry.get("id") or ""),
+        guid=_unescape_ampersands(_read_text(entry, "id")),
         link=link,
         title_html=_read_html(entry.get("title_detail")),
         summary_html=remove_summary_footer(_read_html(entry.get("summary_detail"))),
         content_html=remove_content_footer(_read_html(content)),
-        media_description_html=entry.get("media_caption") or "",
-        time_text=entry.get("published") or dict.get(entry, "updated") or "",
+        media_description_html=_read_text(entry, "media_caption"),
+        time_text=_read_text(entry, "published") or _read_text(entry, "updated"),
         category_labels=[
             label for tag in entry.get("tags", []) for label in (tag["term"], tag["label"]) if label
         ],
@@ -108,22 +91,38 @@ def _read_entry(entry: dict[str, Any], *, site_url: str, is_truncated: bool) -> 
     )
 
 
+def _read_text(element: dict[str, Any], key: str) -> str:
+    # For an unknown element that has attributes, feedparser stores those instead of the text.
+    return element[key] if key in element and isinstance(element[key], str) else ""
+
+
 def _read_link(entry: dict[str, Any], *, site_url: str) -> str:
-    link = entry.get("feedburner_origlink") or entry.get("link") or ""
+    link = _read_text(entry, "feedburner_origlink") or _read_text(entry, "link")
     # Without a link element feedparser substitutes the guid, which may be an opaque id.
     if not link or link == entry.get("id"):
-        link = entry.get("id") or ""
+        link = _read_text(entry, "id")
         if not link.startswith(("http://", "https://", "/")):
             return ""
-    return resolve_http_url(unescape_xml(link), base_url=site_url) or ""
+    return _resolve_url(link, base_url=site_url)
+
+
+def _resolve_url(reference: str, *, base_url: str) -> str:
+    return resolve_http_url(_unescape_ampersands(reference), base_url=base_url) or ""
+
+
+def _unescape_ampersands(text: str) -> str:
+    """Decode what feedparser leaves escaped in the guids and URLs of a malformed document."""
+    return ESCAPED_AMPERSAND_PATTERN.sub("&", text)
 
 
 def _read_html(detail: dict[str, str] | None) -> str:
     if not detail:
         return ""
-    value = detail["value"]
+    if "html" in detail["type"]:
+        return detail["value"]
     # An entity that remains in plain text was escaped twice by the content system.
-    return value if "html" in detail["type"] else html.escape(html.unescape(value), quote=False)
+    text = html.unescape(LINE_BREAK_TAG_PATTERN.sub("\n", detail["value"]))
+    return html.escape(text, quote=False)
 
 
 def _read_attachments(entry: dict[str, Any], *, base_url: str) -> list[Attachment]:
@@ -131,6 +130,7 @@ def _read_attachments(entry: dict[str, Any], *, base_url: str) -> list[Attachmen
     elements = [
         *((element, False) for element in entry.get("enclosures", [])),
         *((element, False) for element in entry.get("media_content", [])),
+        ({"url": _read_text(entry, "fullimage"), "medium": "image"}, False),
         *((element, True) for element in entry.get("media_thumbnail", [])),
     ]
     return [
@@ -141,12 +141,12 @@ def _read_attachments(entry: dict[str, Any], *, base_url: str) -> list[Attachmen
             width=_parse_pixel_count(element.get("width", "")),
             height=_parse_pixel_count(element.get("height", "")),
             duration_seconds=_parse_duration(
-                element.get("duration") or entry.get("itunes_duration", "")
+                element.get("duration") or _read_text(entry, "itunes_duration")
             ),
             is_thumbnail=is_thumbnail,
         )
         for element, is_thumbnail in elements
-        if (url := resolve_http_url(element.get("url") or "", base_url=base_url))
+        if (url := _resolve_url(_read_text(element, "url"), base_url=base_url))
     ]
 
 

@@ -1,6 +1,7 @@
 """Reads feed timestamps. feedparser's own reader takes IST and a missing zone as UTC."""
 
 import re
+import unicodedata
 from datetime import UTC, datetime, timedelta, timezone, tzinfo
 
 from dateutil import parser as date_parser
@@ -19,12 +20,37 @@ ZONE_OFFSET_HOURS = {
     "PDT": -7,
 }
 
-# The weekday is redundant, and is often localised or abbreviated in a non-standard way.
-WEEKDAY_PATTERN = re.compile(r"^[^\d\s,]+,")
-ZONE_COMMENT_PATTERN = re.compile(r"\(.*\)$")
-# dateutil follows POSIX, where GMT+5:30 is west of Greenwich. Feeds mean east.
-OFFSET_PREFIX_PATTERN = re.compile(r"(?:GMT|UTC|IST)\s*(?=[+-]\d)")
-YEAR_FIRST_PATTERN = re.compile(r"\s*\d{4}")
+HINDI_MONTH_PATTERNS = {
+    "Jan": "जनवरी",
+    "Feb": "फरवरी",
+    "Mar": "मार्च",
+    "Apr": "अप्रैल",
+    "May": "मई",
+    "Jun": "जून",
+    "Jul": "जुलाई",
+    "Aug": "अगस्त",
+    "Sep": "सितंबर|सितम्बर",
+    "Oct": "अक्टूबर|अक्तूबर",
+    "Nov": "नवंबर|नवम्बर",
+    "Dec": "दिसंबर|दिसम्बर",
+}
+
+# Applied in order, before dateutil reads the text.
+REPLACEMENTS = (
+    (re.compile("\N{DEVANAGARI SIGN NUKTA}"), ""),
+    *((re.compile(pattern), month) for month, pattern in HINDI_MONTH_PATTERNS.items()),
+    # The weekday is redundant, and is often localised or abbreviated in a non-standard way.
+    (re.compile(r"^[^\d\s,]+,"), ""),
+    # A comment or a zone name after the offset, as in "+0530 (India)" or "+0530 IST".
+    (re.compile(r" *\(.*\)$"), ""),
+    (re.compile(r"(\+\d\d?:?\d\d) [A-Z]{3}$"), r"\1"),
+    # dateutil follows POSIX, where GMT+5:30 is west of Greenwich. Feeds mean east.
+    (re.compile(r"(?:GMT|UTC|IST)\s*(?=[+-]\d)"), ""),
+    (re.compile(r"\+(\d{3})$"), r"+0\1"),
+)
+# WordPress writes year -0001, and .NET year 0001, for a date that is not set.
+UNSET_YEAR_PATTERN = re.compile(r"(?<![.\d])0001\b")
+YEAR_FIRST_PATTERN = re.compile(r"\D*\d{4}")
 UNIX_TIME_PATTERN = re.compile(r"(?P<seconds>1\d{9})(?:\d{3})?")
 UNIX_EPOCH_YEAR = 1970
 
@@ -34,11 +60,11 @@ def parse_feed_time(text: str, *, time_zone: tzinfo, day_first: bool) -> datetim
 
     `time_zone` applies when `text` names no zone. `day_first` decides dates such as 04/03/2027.
     """
-    text = text.strip()
+    text = unicodedata.normalize("NFD", text.strip())
     if unix_time := UNIX_TIME_PATTERN.fullmatch(text):
         return datetime.fromtimestamp(int(unix_time["seconds"]), UTC)
-    for pattern in (WEEKDAY_PATTERN, ZONE_COMMENT_PATTERN, OFFSET_PREFIX_PATTERN):
-        text = pattern.sub("", text)
+    for pattern, replacement in REPLACEMENTS:
+        text = pattern.sub(replacement, text)
 
     def resolve_zone(name: str | None, offset_seconds: int | None) -> tzinfo:
         if offset_seconds is not None:
@@ -56,8 +82,7 @@ def parse_feed_time(text: str, *, time_zone: tzinfo, day_first: bool) -> datetim
             dayfirst=day_first and not YEAR_FIRST_PATTERN.match(text),
             tzinfos=resolve_zone,
         )
-        # Content systems write the Unix epoch or year 1 for a date that is not set.
-        if parsed_time.year <= UNIX_EPOCH_YEAR:
+        if parsed_time.year <= UNIX_EPOCH_YEAR or UNSET_YEAR_PATTERN.search(text):
             raise ValueError("the year is missing or a placeholder")
         return parsed_time.astimezone(UTC)
     except OverflowError as error:
