@@ -34,6 +34,14 @@ async def test_config_lists_only_the_configured_stream(client, settings):
     ]
 
 
+async def test_config_returns_titles_in_the_requested_language(client, settings):
+    settings.live_video_url = "https://origin.example/tv.m3u8"
+
+    response = await client.get("/config?lang=hi")
+
+    assert response.json()[0]["title"] == "लोकधारा टीवी"
+
+
 @pytest.mark.parametrize(
     ("kind", "expected_path"), [("video", "/low.m3u8?token=first"), ("audio", "/audio.m3u8")]
 )

@@ -7,9 +7,13 @@ from lokdhara.downloads import DownloadError, download_url
 from lokdhara.errors import describe_errors
 from lokdhara.live.playlist import PlaylistError, trim_to_lowest_variant
 from lokdhara.live.schemas import LiveStream, LiveStreamKind
+from lokdhara.schemas import Language
 from lokdhara.settings import Settings
 
-STREAM_TITLES: dict[LiveStreamKind, str] = {"video": "Lokdhara TV", "audio": "Lokdhara Radio"}
+STREAM_TITLES: dict[Language, dict[LiveStreamKind, str]] = {
+    "en": {"video": "Lokdhara TV", "audio": "Lokdhara Radio"},
+    "hi": {"video": "लोकधारा टीवी", "audio": "लोकधारा रेडियो"},
+}
 PLAYLIST_MEDIA_TYPE = "application/vnd.apple.mpegurl"
 MAX_PLAYLIST_BYTES = 256 * 1024
 # Well below ExoPlayer's 8 s read timeout, so that the fallback redirect still reaches the player.
@@ -22,11 +26,13 @@ router = APIRouter(tags=["live"])
 
 
 @router.get("/config")
-async def list_live_streams(settings: SettingsDependency) -> list[LiveStream]:
+async def list_live_streams(
+    settings: SettingsDependency, lang: Language = "en"
+) -> list[LiveStream]:
     """List the live streams. One whose URL is not configured is omitted."""
     return [
         LiveStream(kind=kind, title=title, url=url, lowest_variant_url=f"/live/{kind}/lowest.m3u8")
-        for kind, title in STREAM_TITLES.items()
+        for kind, title in STREAM_TITLES[lang].items()
         if (url := _get_stream_url(settings, kind=kind))
     ]
 
