@@ -9,9 +9,11 @@ import type { Services } from '@/services/services';
 import { browserFiles } from './browser-files';
 import { createBrowserImageCache } from './browser-image-cache';
 import { BrowserPager } from './browser-pager';
+import { handlePlayRejections } from './play-rejections';
 import { readSwitch } from './switches';
 
 export function createBrowserServices(apiUrl: string): Omit<Services, 'push'> {
+  handlePlayRejections();
   return {
     api: createApiClient(apiUrl),
     appearance,
