@@ -45,6 +45,13 @@ async def test_does_not_interpret_a_word_with_no_close_hindi_word(client, sessio
     assert page == {"items": [], "nextCursor": None, "interpretedQuery": None}
 
 
+@pytest.mark.parametrize("query", ["pradhanmanti", "pradhanmantkri"])
+async def test_reads_a_long_word_with_a_missing_or_an_extra_consonant(client, session, query):
+    await insert_hindi_articles(session, ["प्रधानमंत्री"])
+
+    assert await fetch_interpreted_query(client, query) == "प्रधानमंत्री"
+
+
 async def test_finds_the_other_forms_of_the_interpreted_word(client, session):
     await insert_hindi_articles(session, ["हिंदी", "हिन्दी"])
 

@@ -3,7 +3,7 @@ from hypothesis import given
 from hypothesis import strategies as st
 
 from lokdhara.search.normalization import fold_spelling
-from lokdhara.search.romanization import list_candidate_skeletons, measure_readings
+from lokdhara.search.romanization import iterate_readings
 from lokdhara.search.skeleton import MAX_SKELETON_COUNT, build_hindi_skeleton, list_latin_skeletons
 from lokdhara.search.spelling_rules import PLACE_NAME_ALIASES
 
@@ -14,11 +14,12 @@ syllables = st.tuples(st.sampled_from(list(CONSONANTS)), st.sampled_from(list(VO
 
 
 def list_readings(latin_word, vocabulary):
-    skeletons = list_candidate_skeletons(latin_word)
+    skeletons = list_latin_skeletons(latin_word)
     candidates = [
         word for word in vocabulary if build_hindi_skeleton(fold_spelling(word)) in skeletons
     ]
-    return list(measure_readings(latin_word, candidates))
+    word_sets = iterate_readings(latin_word, candidates)
+    return [word for words in word_sets for word in sorted(words) if word in vocabulary]
 
 
 @pytest.mark.parametrize(

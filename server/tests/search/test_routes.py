@@ -4,6 +4,7 @@ import pytest
 from hypothesis import HealthCheck, given, settings
 from hypothesis import strategies as st
 
+from lokdhara.search.queries import PROBED_ITEM_COUNT
 from tests.clock import NOW
 from tests.search.factories import insert_indexed_article, insert_indexed_video
 from tests.search.requests import fetch_search_page, search_titles
@@ -176,6 +177,15 @@ async def test_pages_reach_each_of_25_results_with_one_timestamp_once(client, se
     item_ids = [item["id"] for item in first_page["items"] + second_page["items"]]
     assert item_ids == sorted((article.id for article in articles), reverse=True)
     assert second_page["nextCursor"] is None
+
+
+async def test_finds_an_item_older_than_those_probed_first(client, session):
+    await insert_indexed_article(session, "Cricket trials", published_at=NOW - timedelta(days=1))
+    for _ in range(PROBED_ITEM_COUNT):
+        await insert_indexed_article(session, "Hockey")
+    await insert_indexed_article(session, "Cricket final", published_at=NOW)
+
+    assert await search_titles(client, "cricket") == ["Cricket final", "Cricket trials"]
 
 
 async def test_indexes_the_start_of_a_text_too_large_for_a_tsvector(client, session):

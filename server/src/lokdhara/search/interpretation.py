@@ -1,57 +1,62 @@
 """Reads the Latin words of a query as words of the public Hindi content."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Iterator, Mapping
 from datetime import datetime
-from itertools import islice
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lokdhara.content.models import ContentItem
 from lokdhara.search.queries import count_public_items, fetch_vocabulary
-from lokdhara.search.romanization import is_latin_word, list_candidate_skeletons, measure_readings
-
-# Checking that a reading is public costs one index scan.
-MAX_CHECKED_READINGS = 8
+from lokdhara.search.romanization import is_latin_word, iterate_readings
+from lokdhara.search.skeleton import list_latin_skeletons, list_mistyped_skeletons
 
 
 async def find_hindi_readings(
     session: AsyncSession, *, model: type[ContentItem], words: Iterable[str], now: datetime
 ) -> dict[str, str]:
-    """Return the closest Hindi word of the public items for each Latin word that has one.
-
-    Of equally close words, the one in more items wins.
-    """
-    distances_by_word = await _measure_vocabulary(session, filter(is_latin_word, words))
-    spellings = set[str]().union(*distances_by_word.values())
-    if not spellings:
-        return {}
-    item_counts = await count_public_items(session, model=model, spellings=spellings, now=now)
-    readings = {}
-    for word, distances in distances_by_word.items():
-        public_readings = [
-            (distance, -item_counts[spelling], spelling)
-            for spelling, distance in distances.items()
-            if item_counts[spelling] > 0
-        ]
-        if public_readings:
-            _, _, readings[word] = min(public_readings)
+    """Return the closest Hindi word of the public items for each Latin word that has one."""
+    latin_words = set(filter(is_latin_word, words))
+    readings: dict[str, str] = {}
+    for list_skeletons in (list_latin_skeletons, list_mistyped_skeletons):
+        skeletons_by_word = {word: list_skeletons(word) for word in latin_words - readings.keys()}
+        if any(skeletons_by_word.values()):
+            rankings = await _rank_vocabulary(session, skeletons_by_word)
+            readings |= await _choose_public_readings(session, rankings, model=model, now=now)
     return readings
 
 
-async def _measure_vocabulary(
-    session: AsyncSession, latin_words: Iterable[str]
-) -> dict[str, dict[str, int]]:
-    """Return the closest spellings of each Latin word with their distances, public or not."""
-    skeletons_by_word = {word: list_candidate_skeletons(word) for word in latin_words}
-    if not skeletons_by_word:
-        return {}
+async def _rank_vocabulary(
+    session: AsyncSession, skeletons_by_word: Mapping[str, list[str]]
+) -> dict[str, Iterator[set[str]]]:
+    """Return each Latin word's iterate_readings over the vocabulary, public or not."""
     all_skeletons = set[str]().union(*skeletons_by_word.values())
     vocabulary = await fetch_vocabulary(session, skeletons=all_skeletons)
-    distances_by_word = {}
-    for word, skeletons in skeletons_by_word.items():
-        candidates = {
-            spelling for skeleton in skeletons for spelling in vocabulary.get(skeleton, ())
-        }
-        distances = measure_readings(word, candidates)
-        distances_by_word[word] = dict(islice(distances.items(), MAX_CHECKED_READINGS))
-    return distances_by_word
+    return {
+        word: iterate_readings(
+            word, {spelling for skeleton in skeletons for spelling in vocabulary.get(skeleton, ())}
+        )
+        for word, skeletons in skeletons_by_word.items()
+    }
+
+
+async def _choose_public_readings(
+    session: AsyncSession,
+    rankings: Mapping[str, Iterator[set[str]]],
+    *,
+    model: type[ContentItem],
+    now: datetime,
+) -> dict[str, str]:
+    """Return each word's closest public spelling, or of equally close ones the commonest."""
+    readings: dict[str, str] = {}
+    while spellings_by_word := {
+        word: spellings
+        for word, ranking in rankings.items()
+        if word not in readings and (spellings := next(ranking, None))
+    }:
+        all_spellings = set[str]().union(*spellings_by_word.values())
+        counts = await count_public_items(session, model=model, spellings=all_spellings, now=now)
+        for word, spellings in spellings_by_word.items():
+            commonest_spelling = max(sorted(spellings), key=counts.__getitem__)
+            if counts[commonest_spelling] > 0:
+                readings[word] = commonest_spelling
+    return readings

@@ -30,7 +30,7 @@ _CHARACTER_FOLDS = str.maketrans(
 # Only where an anusvara is an accepted spelling: not in अन्य, अन्न or तुम्हें.
 _HALF_NASAL = re.compile(r"[ङञणन]्(?=[क-घच-झट-ढत-धशषस])|म्(?=[प-भ])")
 # गयी and गई, रुपये and रुपए. A य that starts the word or ends a conjunct is not optional.
-_OPTIONAL_GLIDE = re.compile(r"(?<=[^्])य[ीे]")
+_OPTIONAL_GLIDE = re.compile(r"(?<=[^् ])य[ीे]")
 _VOWEL_BY_GLIDE = {"यी": "ई", "ये": "ए"}
 
 

@@ -13,9 +13,9 @@ from sqlalchemy import (
     bindparam,
     cast,
     func,
-    literal_column,
     select,
     tuple_,
+    union_all,
 )
 from sqlalchemy.dialects.postgresql import TSQUERY
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -30,10 +30,14 @@ from lokdhara.search.models import VocabularyWord
 from lokdhara.search.normalization import fold_spelling
 from lokdhara.search.terms import quote_term
 
+# The GIN index is unordered, so a common word would make it read and sort most of the table.
+# Such a word fills a page from this many of the newest items.
+PROBED_ITEM_COUNT = 150
 # Enough to tell भारत from भरत, without reading every item that has a common word.
 MAX_COUNTED_ITEMS = 100
 
 _NOW = bindparam("now", type_=DateTime(timezone=True))
+_BEFORE_TIME = bindparam("before_time", type_=DateTime(timezone=True))
 
 _SELECT_VOCABULARY = (
     select(VocabularyWord.skeleton, func.array_agg(VocabularyWord.spelling))
@@ -79,19 +83,26 @@ async def count_public_items(
 
 @cache
 def _select_matching_page(model: type[ContentItem], schema: type[ListItem]) -> ItemSelect:
-    match = _alias_matches(model, bindparam("tsquery", type_=Text))
-    before_time = bindparam("before_time", type_=DateTime(timezone=True))
-    page_ids = (
-        select(match.id)
-        .where(
-            match.is_public(_NOW),
-            match.lang == bindparam("lang"),
-            tuple_(match.published_at, match.id) < tuple_(before_time, bindparam("before_id")),
-        )
-        .order_by(match.published_at.desc(), match.id.desc())
-        .limit(PAGE_SIZE + 1)
+    """Fill the page from the newest items if they suffice, and otherwise from the GIN index."""
+    tsquery = bindparam("tsquery", type_=Text)
+    page = select_page(model, schema)
+    newest_items = aliased(
+        model, page.with_only_columns(*model.__table__.c).limit(PROBED_ITEM_COUNT).subquery()
     )
-    return select_page(model, schema).where(model.id.in_(page_ids))
+    probed_ids = _select_page_ids(newest_items).where(_has_match(newest_items, tsquery)).cte()
+    is_page_short = select(func.count()).select_from(probed_ids).scalar_subquery() <= PAGE_SIZE
+    match = _alias_matches(model, tsquery)
+    indexed_ids = _select_page_ids(match).where(
+        is_page_short,
+        match.is_public(_NOW),
+        match.lang == bindparam("lang"),
+        tuple_(match.published_at, match.id) < tuple_(_BEFORE_TIME, bindparam("before_id")),
+    )
+    return (
+        _select_page_ids(model)
+        .with_only_columns(*page.selected_columns)
+        .where(model.id.in_(union_all(select(probed_ids), indexed_ids)))
+    )
 
 
 @cache
@@ -107,18 +118,28 @@ def _select_item_counts(model: type[ContentItem]) -> ItemSelect:
     return select(tsquery, select(func.count()).select_from(items).scalar_subquery())
 
 
+def _select_page_ids(model: type[ContentItem]) -> ItemSelect:
+    newest_first = (model.published_at.desc(), model.id.desc())
+    return select(model.id).order_by(*newest_first).limit(PAGE_SIZE + 1)
+
+
 def _alias_matches(model: type[ContentItem], tsquery: ColumnElement[str]) -> type[ContentItem]:
     """Return an alias of model for the rows that match tsquery, read through the GIN index.
 
-    The planner does not count the cost of reading search_vector from TOAST storage, so it would
-    often test every row of the date index instead. OFFSET 0 keeps the caller's conditions out of
-    this scan, and the scalar subquery hides how common the words are.
+    The planner does not count the cost of reading search_vector from TOAST storage. Given the
+    caller's conditions or LIMIT, it would often test every row instead.
     """
-    hidden_tsquery = select(cast(tsquery, TSQUERY)).correlate_except(None).scalar_subquery()
     matches = (
-        select(model)
-        .where(model.search_vector.bool_op("@@")(hidden_tsquery))
+        select(model.id, model.lang, model.published_at, model.withdrawn_at)
+        .where(_has_match(model, tsquery))
         .correlate(None)
-        .offset(literal_column("0"))
+        .cte(nesting=True)
+        .prefix_with("MATERIALIZED")
     )
-    return aliased(model, matches.subquery())
+    return aliased(model, matches)
+
+
+def _has_match(model: type[ContentItem], tsquery: ColumnElement[str]) -> ColumnElement[bool]:
+    # As a subquery, tsquery is parsed once and the plan does not depend on its words.
+    parsed_tsquery = select(cast(tsquery, TSQUERY)).correlate_except(None).scalar_subquery()
+    return model.search_vector.bool_op("@@")(parsed_tsquery)

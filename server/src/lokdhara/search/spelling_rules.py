@@ -9,10 +9,10 @@ SILENT = "-"
 # Usual, occasional and rare spellings of a sound or of up to three sounds. A vowel is listed by
 # its independent letter and a consonant has no inherent vowel.
 SPELLINGS_BY_SOUND = {
-    "अ": ("a", "u e o", "- aa i ou ea au"),
+    "अ": ("a", "u e o", "- aa i ou ea au oo"),
     MEDIAL_SCHWA: ("a -", "u e o", "aa i ou io ia"),
     FINAL_SCHWA: ("-", "a e", "u ue"),
-    "आ": ("aa a", "", "o au aw ah al u"),
+    "आ": ("a aa", "", "o au aw ah al u"),
     "ऑ": ("o", "a au aw", "aa oa ou al oh augh ough"),
     "इ": ("i", "e y ee", "a ie ea ei ui yi"),
     "ई": ("i ee ii", "y e ea ie ey", "ei yi"),
@@ -21,7 +21,7 @@ SPELLINGS_BY_SOUND = {
     "ऋ": ("ri", "ru r", "ra re ree"),
     "ए": ("e", "a ay ey ai ei ae ea ye", "i ee ie eigh"),
     "ऐ": ("ai", "a e ae ei", "ay ey ea y"),
-    "ओ": ("o", "oa ow oe oh", "oo ou au u"),
+    "ओ": ("o", "oa ow oe oh", "oo ou au u eau ough"),
     "औ": ("au ou", "o ow aw", "ao oo av"),
     "आइ": ("", "i y igh", "ie ei ye ui"),
     "आई": ("", "i y igh", "ie ei ye ui"),
@@ -89,7 +89,6 @@ SPELLINGS_BY_SOUND = {
 
 # English names of places that no spelling rule derives from the Hindi name.
 PLACE_NAME_ALIASES = {
-    "allahabad": "इलाहाबाद",
     "bangalore": "बेंगलुरु",
     "bombay": "मुंबई",
     "calcutta": "कोलकाता",
@@ -99,8 +98,6 @@ PLACE_NAME_ALIASES = {
     "lucknow": "लखनऊ",
     "meerut": "मेरठ",
     "mysore": "मैसूर",
-    "orissa": "ओडिशा",
-    "palestine": "फिलिस्तीन",
     "pondicherry": "पुडुचेरी",
     "russia": "रूस",
 }
