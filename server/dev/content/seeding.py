@@ -3,6 +3,7 @@
 import asyncio
 import time
 from collections.abc import Awaitable, Callable, Sequence
+from dataclasses import dataclass
 
 import httpx
 
@@ -12,10 +13,22 @@ from dev.errors import StartupError
 from lokdhara.content.queries import RANKING_SIZE
 from lokdhara.publishing.schemas import ArticleInput
 from lokdhara.publishing.status import PublishStatus
+from lokdhara.schemas import Language
 
 POLL_INTERVAL_SECONDS = 0.2
 # Longer than the import interval, so that one failed import is retried.
 POLL_TIMEOUT_SECONDS = 90
+
+
+@dataclass(frozen=True, kw_only=True)
+class Ranking:
+    path: str
+    event_name: str
+    count_field: str
+
+
+MOST_READ = Ranking(path="/most-read", event_name="reads", count_field="readCount")
+MOST_WATCHED = Ranking(path="/most-watched", event_name="views", count_field="viewCount")
 
 
 async def seed_content(client: httpx.AsyncClient, catalog: Catalog) -> None:
@@ -28,15 +41,10 @@ async def seed_content(client: httpx.AsyncClient, catalog: Catalog) -> None:
     for article in catalog.articles:
         if not is_in_feed(article):
             await _publish_article(client, catalog, article)
-    ranking_coroutines = []
-    for lang in LANGUAGES:
-        articles = [article for article in catalog.articles if article.lang == lang]
-        videos = [video for video in catalog.videos if video.lang == lang]
-        ranking_coroutines += [
-            _fill_ranking(client, f"/most-read?lang={lang}", articles, event_name="reads"),
-            _fill_ranking(client, f"/most-watched?lang={lang}", videos, event_name="views"),
-        ]
-    await asyncio.gather(*ranking_coroutines)
+    await asyncio.gather(
+        *(_fill_ranking(client, MOST_READ, catalog.articles, lang=lang) for lang in LANGUAGES),
+        *(_fill_ranking(client, MOST_WATCHED, catalog.videos, lang=lang) for lang in LANGUAGES),
+    )
     await _wait_until(lambda: _are_images_rendered(client), operation="Rendering the images")
 
 
@@ -82,36 +90,40 @@ async def _publish_article(
 
 async def _fill_ranking(
     client: httpx.AsyncClient,
-    ranking_url: str,
+    ranking: Ranking,
     samples: Sequence[CategorizedSample],
     *,
-    event_name: str,
+    lang: Language,
 ) -> None:
     """Report the events of the samples that the ranking lacks, so that a restart adds none."""
-    ranked_ids = await _fetch_ranked_ids(client, ranking_url)
-    if len(ranked_ids) >= RANKING_SIZE:
-        return
-
-    for sample in samples:
+    expected_counts = await _fetch_ranked_counts(client, ranking, lang=lang)
+    for sample in sorted(samples, key=lambda sample: sample.event_count, reverse=True):
+        if len(expected_counts) == RANKING_SIZE or sample.event_count == 0:
+            break
         item_id = get_item_id(sample)
         item_path = f"/{sample.collection}/{item_id}"
-        is_missing = sample.event_count > 0 and item_id not in ranked_ids
-        # A sample that was withdrawn in an earlier run stays withdrawn.
+        is_missing = sample.lang == lang and item_id not in expected_counts
+        # A sample that was withdrawn in an earlier run answers 410.
         if is_missing and (await client.get(item_path)).is_success:
             for _ in range(sample.event_count):
-                (await client.post(f"{item_path}/{event_name}")).raise_for_status()
-            ranked_ids.add(item_id)
+                (await client.post(f"{item_path}/{ranking.event_name}")).raise_for_status()
+            expected_counts[item_id] = sample.event_count
 
-    async def is_ranking_complete() -> bool:
-        served_ids = await _fetch_ranked_ids(client, ranking_url)
-        return len(served_ids) >= min(len(ranked_ids), RANKING_SIZE)
+    # The worker aggregates events periodically, and a running app may add its own meanwhile.
+    async def are_events_counted() -> bool:
+        counts = await _fetch_ranked_counts(client, ranking, lang=lang)
+        return len(counts) >= len(expected_counts) and all(
+            count >= expected_counts.get(item_id, 0) for item_id, count in counts.items()
+        )
 
-    await _wait_until(is_ranking_complete, operation=f"Counting the {event_name}")
+    await _wait_until(are_events_counted, operation=f"Counting the {ranking.event_name}")
 
 
-async def _fetch_ranked_ids(client: httpx.AsyncClient, ranking_url: str) -> set[str]:
-    response = await client.get(ranking_url)
-    return {item["id"] for item in response.raise_for_status().json()}
+async def _fetch_ranked_counts(
+    client: httpx.AsyncClient, ranking: Ranking, *, lang: Language
+) -> dict[str, int]:
+    response = await client.get(ranking.path, params={"lang": lang})
+    return {item["id"]: item[ranking.count_field] for item in response.raise_for_status().json()}
 
 
 async def _wait_until(is_done: Callable[[], Awaitable[bool]], *, operation: str) -> None:
