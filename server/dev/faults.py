@@ -1,6 +1,7 @@
 """Switches that delay or fail requests by path prefix."""
 
 import asyncio
+from contextlib import suppress
 from typing import Annotated
 
 from fastapi import FastAPI, status
@@ -23,17 +24,42 @@ class Fault(ApiModel):
     status: Annotated[int, Field(ge=400, le=599)] | None = None
 
 
-class FaultMiddleware:
-    """Applies the fault with the longest path_prefix that matches the request."""
+class FaultRegistry:
+    def __init__(self) -> None:
+        self._faults_by_prefix: dict[str, Fault] = {}
+        self._cleared_event = asyncio.Event()
 
-    def __init__(self, app: ASGIApp, *, faults_by_prefix: dict[str, Fault]) -> None:
+    def set_fault(self, fault: Fault) -> None:
+        self._faults_by_prefix[fault.path_prefix] = fault
+
+    def clear_faults(self) -> None:
+        """Remove every fault and end the delays in progress."""
+        self._faults_by_prefix.clear()
+        self._cleared_event.set()
+        self._cleared_event = asyncio.Event()
+
+    def find_fault(self, path: str) -> Fault | None:
+        """Return the fault with the longest path_prefix that matches `path`."""
+        if path.startswith(CONTROL_PATH_PREFIX):
+            return None
+        prefixes = [prefix for prefix in self._faults_by_prefix if path.startswith(prefix)]
+        return self._faults_by_prefix[max(prefixes, key=len)] if prefixes else None
+
+    async def apply_delay(self, fault: Fault) -> None:
+        with suppress(TimeoutError):
+            async with asyncio.timeout(fault.delay_ms / 1000):
+                await self._cleared_event.wait()
+
+
+class FaultMiddleware:
+    def __init__(self, app: ASGIApp, *, registry: FaultRegistry) -> None:
         self._app = app
-        self._faults_by_prefix = faults_by_prefix
+        self._registry = registry
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         handler = self._app
-        if scope["type"] == "http" and (fault := self._find_fault(scope["path"])):
-            await asyncio.sleep(fault.delay_ms / 1000)
+        if scope["type"] == "http" and (fault := self._registry.find_fault(scope["path"])):
+            await self._registry.apply_delay(fault)
             if fault.status is not None:
                 handler = JSONResponse(
                     {"detail": f"Fault switch on pathPrefix {fault.path_prefix}"},
@@ -42,21 +68,17 @@ class FaultMiddleware:
                 )
         await handler(scope, receive, send)
 
-    def _find_fault(self, path: str) -> Fault | None:
-        if path.startswith(CONTROL_PATH_PREFIX):
-            return None
-        prefixes = [prefix for prefix in self._faults_by_prefix if path.startswith(prefix)]
-        return self._faults_by_prefix[max(prefixes, key=len)] if prefixes else None
-
 
 def add_fault_switches(app: FastAPI) -> None:
-    faults_by_prefix: dict[str, Fault] = {}
-    app.add_middleware(FaultMiddleware, faults_by_prefix=faults_by_prefix)
+    """Add the control routes and the middleware, which share `app.state.fault_registry`."""
+    registry = FaultRegistry()
+    app.state.fault_registry = registry
+    app.add_middleware(FaultMiddleware, registry=registry)
 
     @app.put("/_dev/faults", status_code=status.HTTP_204_NO_CONTENT)
     async def set_fault(fault: Fault) -> None:
-        faults_by_prefix[fault.path_prefix] = fault
+        registry.set_fault(fault)
 
     @app.delete("/_dev/faults", status_code=status.HTTP_204_NO_CONTENT)
     async def clear_faults() -> None:
-        faults_by_prefix.clear()
+        registry.clear_faults()

@@ -8,8 +8,7 @@ from contextlib import asynccontextmanager, contextmanager
 import uvicorn
 from starlette.types import ASGIApp
 
-# A request held by a delay fault must not hold up Ctrl-C.
-SHUTDOWN_TIMEOUT_SECONDS = 1
+SHUTDOWN_TIMEOUT_SECONDS = 3
 
 
 class _EmbeddedServer(uvicorn.Server):

@@ -45,15 +45,19 @@ async def run_stack(
 
         resources = replace(create_resources(settings), clock=clock)
         production_app = build_app(resources)
+        api_app = wrap_api(production_app, ready_event=ready_event)
         stand_in_app = create_stand_in_app(catalog=catalog, smtp_sink=smtp_sink)
         for service in (
             aclosing(resources),
             serve_smtp(smtp_sink, listeners.smtp_socket),
             serve_http(stand_in_app, listeners.stand_in_socket),
-            serve_http(wrap_api(production_app, ready_event=ready_event), listeners.api_socket),
+            serve_http(api_app, listeners.api_socket),
             _run_jobs(resources),
         ):
             await exit_stack.enter_async_context(service)
+        # Runs before the servers stop, so that no delayed request blocks their shutdown.
+        for app in (api_app, stand_in_app):
+            exit_stack.callback(app.state.fault_registry.clear_faults)
 
         # A SOURCES_FILE from the environment replaces the sample content.
         if settings.sources_file == sources_file:
