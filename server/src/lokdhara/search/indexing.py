@@ -9,7 +9,7 @@ from lokdhara.search.inflection import is_hindi_word
 from lokdhara.search.models import VocabularyWord
 from lokdhara.search.normalization import fold_spelling, split_words
 from lokdhara.search.skeleton import build_hindi_skeleton
-from lokdhara.search.terms import build_search_vector
+from lokdhara.search.terms import build_language_term, build_search_vector
 from lokdhara.videos.models import Video
 
 _LONGEST_RETENTION = max(Article.retention, Video.retention)
@@ -23,7 +23,7 @@ async def index_text(
     """Return the search_vector of an item's plain text, and record a Hindi item's words."""
     if lang == "hi":
         await add_vocabulary(session, text=text, published_at=published_at)
-    return build_search_vector(text)
+    return f"{build_language_term(lang)} {build_search_vector(text)}"
 
 
 async def add_vocabulary(session: AsyncSession, *, text: str, published_at: datetime) -> None:

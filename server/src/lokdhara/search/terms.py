@@ -7,6 +7,7 @@ locale. Normalised words hold only letters, marks and digits, so they need no es
 import re
 from collections.abc import Mapping, Sequence
 
+from lokdhara.schemas import Language
 from lokdhara.search.inflection import list_word_forms, stem_english_word
 from lokdhara.search.normalization import fold_spelling, normalize_text
 
@@ -18,6 +19,11 @@ _TRAILING_HALF_NASAL = re.compile(r"(?<=.)[ङञणनम]्$")
 
 def quote_term(term: str) -> str:
     return f"'{term}'"
+
+
+def build_language_term(lang: Language) -> str:
+    """Return the term of every item in lang, with which the index skips the other language."""
+    return quote_term(f"@{lang}")
 
 
 def build_search_vector(text: str) -> str:
