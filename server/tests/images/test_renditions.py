@@ -1,7 +1,8 @@
 import random
+import re
 
 import pytest
-from PIL import ExifTags, Image, ImageFilter
+from PIL import ExifTags, Image, ImageCms, ImageFilter
 
 from lokdhara.images.renditions import GALLERY_WIDTH, InvalidImageError, create_renditions
 from tests.images.samples import create_jpeg, decode_image, encode_image
@@ -76,10 +77,21 @@ def test_converts_to_opaque_rgb(mode, color, image_format, options, expected_col
     assert gallery_image.getpixel((16, 16)) == pytest.approx(expected_color, abs=4)
 
 
+def test_applies_color_profile():
+    srgb_profile = ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes()
+    swapped_tags = {b"rXYZ": b"gXYZ", b"gXYZ": b"rXYZ"}
+    swapped_profile = re.sub(b"[rg]XYZ", lambda match: swapped_tags[match[0]], srgb_profile)
+    source = encode_image(Image.new("RGB", (32, 32), "lime"), icc_profile=swapped_profile)
+
+    gallery_image = decode_image(render_by_width(source)[GALLERY_WIDTH])
+
+    assert gallery_image.getpixel((16, 16)) == pytest.approx(RED, abs=4)
+
+
 def test_first_screen_of_detailed_images_fits_20_kb():
     noise = Image.frombytes("L", (960, 540), random.Random(1).randbytes(960 * 540))
 
-    renditions = render_by_width(encode_image(noise.filter(ImageFilter.GaussianBlur(4)), "PNG"))
+    renditions = render_by_width(encode_image(noise.filter(ImageFilter.GaussianBlur(2)), "PNG"))
 
     assert len(renditions[480]) + 3 * len(renditions[240]) <= 20_000
 

@@ -36,7 +36,7 @@ class _WebpOptions:
 
 # A first screen on 2G is one medium and three small renditions, with a budget of 20 KB.
 _WEBP_OPTIONS = {
-    RenditionWidth.LARGE: _WebpOptions(target_bytes=70_000, qualities=(75, 55), method=3),
+    RenditionWidth.LARGE: _WebpOptions(target_bytes=70_000, qualities=(75, 55), method=2),
     RenditionWidth.MEDIUM: _WebpOptions(target_bytes=9_500, qualities=(70, 48, 32), method=6),
     RenditionWidth.SMALL: _WebpOptions(target_bytes=3_500, qualities=(70, 48, 32), method=6),
 }
