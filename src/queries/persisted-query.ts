@@ -47,3 +47,8 @@ export function createPersistedQuery<Data>(
       Math.min(findSnapshot()?.updatedAt ?? 0, Date.now() - STALE_TIME_MS),
   });
 }
+
+/** Returns the stored reply of every persisted query, newest first. */
+export function listPersistedReplies(): unknown[] {
+  return useQuerySnapshots.getState().snapshots.map(({ data }) => data);
+}
