@@ -96,7 +96,7 @@ export function usePagedList<Item extends { id: string; publishedAt: string }>({
 }
 
 /** An item whose time was edited can be on two pages, and a persisted page can have expired. */
-function mergePages<Item extends { id: string; publishedAt: string }>(
+export function mergePages<Item extends { id: string; publishedAt: string }>(
   kind: ItemKind,
   firstPage: Page<Item> | undefined,
   olderPages: Page<Item>[] = [],
@@ -119,7 +119,7 @@ function hasNewerItem(
   );
 }
 
-function getOlderPagesStatus(state: {
+export function getOlderPagesStatus(state: {
   nextCursor: string | null;
   isFetching: boolean;
   isError: boolean;
