@@ -4,9 +4,10 @@ import { registerApp } from '@/register-app';
 
 import { getDevelopmentApiUrl } from './api-url';
 import { createBrowserServices } from './browser/browser-services';
-import { FakePushService } from './FakePushService';
+import { readSwitch } from './browser/switches';
+import { createDevelopmentPush } from './development-push';
 
-registerApp({
-  ...createBrowserServices(getDevelopmentApiUrl(location.host)),
-  push: new FakePushService(),
-});
+const services = createBrowserServices(getDevelopmentApiUrl(location.host));
+const push = createDevelopmentPush(services.api);
+push.setPermission(readSwitch('notifications'));
+registerApp({ ...services, push });

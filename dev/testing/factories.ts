@@ -1,4 +1,4 @@
-import type { Article, Category, Page, Video } from '@/api/types';
+import type { Article, Category, Page, Schemas, Video } from '@/api/types';
 
 /** The time at which every test starts: 9 January 2027, 12:00 in India. */
 export const NOW = Date.parse('2027-01-09T06:30:00Z');
@@ -64,6 +64,20 @@ export function createVideo(overrides: Partial<Video> = {}): Video {
 
 export function createCategory(overrides: Partial<Category> = {}): Category {
   return { id: 'science', section: 'read', lang: 'en', name: 'Science', order: 1, ...overrides };
+}
+
+/** Returns an alert published at the fake clock's current time. */
+export function createAlert(overrides: Partial<Schemas['Alert']> = {}): Schemas['Alert'] {
+  const articleId = overrides.articleId ?? 'a1';
+  return {
+    id: `alert-${articleId}`,
+    articleId,
+    lang: 'en',
+    title: `Alert ${articleId}`,
+    publishedAt: new Date().toISOString(),
+    expiresAt: new Date(Date.now() + DAY_MS).toISOString(),
+    ...overrides,
+  };
 }
 
 export function createPage<Item>(items: Item[], nextCursor: string | null = null): Page<Item> {

@@ -31,4 +31,8 @@ beforeEach(async () => {
   AppState.currentState = 'active';
   resetStores();
   await AsyncStorage.clear();
+  // Without this, the first-launch explanation covers Read.
+  await AsyncStorage.multiSet([
+    ['lokdhara:alert-explanation', JSON.stringify({ version: 1, state: { isPending: false } })],
+  ]);
 });

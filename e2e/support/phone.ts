@@ -12,7 +12,7 @@ type LaunchOptions = Partial<Switches> & {
 };
 
 /** The stored state of a phone on which the app has been opened before. */
-const DEFAULT_STORES = {};
+const DEFAULT_STORES = { 'alert-explanation': { isPending: false } };
 
 /** What a reader does with the phone around the app. */
 export class Phone {

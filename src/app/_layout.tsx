@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 
 import { ToastHost } from '@/components/toast-host';
+import { AlertHost } from '@/features/alerts/alert-host';
 import { SystemTheme } from '@/features/shell/system-theme';
 import { useWithdrawalSync } from '@/queries/use-withdrawal-sync';
 
@@ -13,7 +14,14 @@ export default function RootLayout() {
   useWithdrawalSync();
   return (
     <SystemTheme>
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen
+          name="alert-explanation"
+          options={{ presentation: 'fullScreenModal', animation: 'slide_from_bottom' }}
+        />
+      </Stack>
+      <AlertHost />
       <ToastHost />
     </SystemTheme>
   );

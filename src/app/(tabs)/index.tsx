@@ -1,5 +1,7 @@
+import { useExplanationTrigger } from '@/features/alerts/use-explanation-trigger';
 import { ReadScreen } from '@/features/read/read-screen';
 
 export default function ReadRoute() {
-  return <ReadScreen />;
+  const triggerExplanation = useExplanationTrigger();
+  return <ReadScreen onHeadlinesShown={triggerExplanation} />;
 }
