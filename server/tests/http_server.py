@@ -4,10 +4,12 @@ import json
 import socket
 import struct
 import threading
+from collections.abc import Callable
 from contextlib import suppress
 from dataclasses import dataclass, field
 from email.message import Message
 from http.server import BaseHTTPRequestHandler, ThreadingHTTPServer
+from typing import Any, Self
 from urllib.parse import parse_qsl, unquote, urlsplit
 
 
@@ -32,42 +34,47 @@ class RecordedRequest:
     headers: Message
 
 
+Handler = Callable[[RecordedRequest], Reply]
+
+
 class LoopbackHttpServer(ThreadingHTTPServer):
     """Answers GET requests by percent-decoded path, ignoring the query. Other paths get 404."""
 
     request_queue_size = 128
 
-    def __init__(self):
+    def __init__(self) -> None:
         super().__init__(("127.0.0.1", 0), _RequestHandler)
-        self.handlers = {}
-        self.requests = []
+        self.handlers: dict[str, Handler] = {}
+        self.requests: list[RecordedRequest] = []
         self.stop_event = threading.Event()
 
-    def __enter__(self):
+    def __enter__(self) -> Self:
         threading.Thread(target=self.serve_forever, kwargs={"poll_interval": 0.01}).start()
         return self
 
-    def __exit__(self, *_exception_info):
+    def __exit__(self, *_exception_info: object) -> None:
         self.stop_event.set()
         self.shutdown()
         self.server_close()
 
-    def get_url(self, path=""):
+    def get_url(self, path: str = "") -> str:
         return f"http://127.0.0.1:{self.server_port}{path}"
 
-    def set_reply(self, path, **reply_fields):
+    def set_reply(self, path: str, **reply_fields: Any) -> str:
         """Answer `path` with Reply(**reply_fields), and return its URL."""
         reply = Reply(**reply_fields)
         return self.set_handler(path, lambda _request: reply)
 
-    def set_handler(self, path, handler):
+    def set_handler(self, path: str, handler: Handler) -> str:
         """Answer `path` with the Reply of `handler(RecordedRequest)`, and return its URL."""
         self.handlers[path] = handler
         return self.get_url(path)
 
 
 class _RequestHandler(BaseHTTPRequestHandler):
-    def do_GET(self):
+    server: LoopbackHttpServer
+
+    def do_GET(self) -> None:
         url = urlsplit(self.path)
         request = RecordedRequest(
             path=unquote(url.path), query=dict(parse_qsl(url.query)), headers=self.headers
@@ -85,7 +92,7 @@ class _RequestHandler(BaseHTTPRequestHandler):
         with suppress(ConnectionError):
             self._send_reply(reply)
 
-    def _send_reply(self, reply):
+    def _send_reply(self, reply: Reply) -> None:
         body, headers = reply.body, reply.headers
         if reply.json is not None:
             body = json.dumps(reply.json)

@@ -32,6 +32,7 @@ async def start_process(
 ) -> AsyncIterator[asyncio.subprocess.Process]:
     """Start a console script of this virtual environment, and kill it on exit if it still runs."""
     process = await asyncio.create_subprocess_exec(
+        sys.executable,
         SCRIPTS_DIRECTORY / script_name,
         *arguments,
         env={**os.environ, **environment},

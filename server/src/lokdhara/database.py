@@ -8,8 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
 
 POOL_SIZE = 10
-POOL_OVERFLOW = 10
-POOL_TIMEOUT_SECONDS = 5
+POOL_TIMEOUT_SECONDS = 10
 CONNECT_TIMEOUT_SECONDS = 5
 QUERY_TIMEOUT_SECONDS = 30
 
@@ -50,7 +49,10 @@ async def connect_to_database(
 
 
 def create_database_engine(
-    database_url: str, *, query_timeout_seconds: float | None = QUERY_TIMEOUT_SECONDS
+    database_url: str,
+    *,
+    query_timeout_seconds: float | None = QUERY_TIMEOUT_SECONDS,
+    isolation_level: str = "READ COMMITTED",
 ) -> AsyncEngine:
     """Create a connection pool for a postgresql:// URL. It connects on first use."""
     # asyncpg parses the URL itself because SQLAlchemy does not translate options such as sslmode.
@@ -59,8 +61,10 @@ def create_database_engine(
         async_creator=partial(
             connect_to_database, database_url, query_timeout_seconds=query_timeout_seconds
         ),
+        isolation_level=isolation_level,
         pool_size=POOL_SIZE,
-        max_overflow=POOL_OVERFLOW,
+        # Under load, overflow connections would be opened and closed continually.
+        max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
         hide_parameters=True,
     )

@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator
 from contextlib import aclosing, asynccontextmanager
 from importlib.metadata import version
@@ -51,7 +52,10 @@ def create_app() -> FastAPI:
     settings = load_settings()
     # An invalid SOURCES_FILE must stop the start-up, not the first publish request.
     load_sources_config(settings.sources_file)
-    return build_app(create_resources(settings))
+    app = build_app(create_resources(settings))
+    # A full garbage collection would otherwise scan every imported module and stall all requests.
+    gc.freeze()
+    return app
 
 
 def build_app(resources: Resources) -> FastAPI:
@@ -78,6 +82,8 @@ def build_routes() -> FastAPI:
         # Both pages load their scripts from a third-party CDN.
         docs_url=None,
         redoc_url=None,
+        # Looking for OpenTelemetry providers on each request doubles the cost of a cache hit.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
     )
     for router in ROUTERS:
         app.include_router(router)

@@ -29,8 +29,11 @@ class Resources:
 
 
 def create_resources(settings: Settings) -> Resources:
-    engine = create_database_engine(settings.database_url.get_secret_value())
-    autocommit_engine = engine.execution_options(isolation_level="AUTOCOMMIT")
+    # Both engines share one pool. Reads get its default level, as switching costs CPU time.
+    autocommit_engine = create_database_engine(
+        settings.database_url.get_secret_value(), isolation_level="AUTOCOMMIT"
+    )
+    engine = autocommit_engine.execution_options(isolation_level="READ COMMITTED")
     return Resources(
         settings=settings,
         engine=engine,

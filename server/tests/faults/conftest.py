@@ -24,3 +24,14 @@ async def resources(settings, clock):
 @pytest.fixture
 def session_factory(resources):
     return resources.session_factory
+
+
+@pytest.fixture
+def log_path(tmp_path):
+    return tmp_path / "process.log"
+
+
+@pytest.fixture
+def process_options(database_url, log_path):
+    with log_path.open("wb") as log_file:
+        yield {"environment": {"DATABASE_URL": database_url}, "log_file": log_file}

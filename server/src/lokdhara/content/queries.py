@@ -182,5 +182,8 @@ def _select_public_items(model: type[ContentItem], schema: type[ListItem]) -> It
 async def _fetch_items(
     session: AsyncSession, statement: ItemSelect, *, schema: type[SchemaT], **parameters: object
 ) -> list[SchemaT]:
-    rows = await session.execute(statement, parameters)
-    return [schema.model_validate(row._asdict()) for row in rows]
+    # The connection returns plain rows, without the ORM's result processing.
+    connection = await session.connection()
+    result = await connection.execute(statement, parameters)
+    names = list(result.keys())
+    return [schema.model_validate(dict(zip(names, row, strict=True))) for row in result.all()]

@@ -8,7 +8,7 @@ import brotli
 # In order of preference.
 COMPRESSORS: dict[str, Callable[[bytes], bytes]] = {
     "br": partial(brotli.compress, quality=5, lgwin=18),
-    "gzip": partial(gzip.compress, compresslevel=6, mtime=0),
+    "gzip": partial(gzip.compress, compresslevel=4, mtime=0),
 }
 
 _ZERO_QUALITY = re.compile(r"q=0(\.0*)?")
