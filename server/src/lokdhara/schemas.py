@@ -11,6 +11,7 @@ from pydantic import (
     BaseModel,
     BeforeValidator,
     ConfigDict,
+    Field,
     StringConstraints,
 )
 from pydantic.alias_generators import to_camel
@@ -67,7 +68,10 @@ ItemKind = Literal["article", "video", "social"]
 ItemId = Annotated[str, StringConstraints(pattern=ITEM_ID_PATTERN)]
 UtcDatetime = Annotated[AwareDatetime, AfterValidator(_convert_to_utc)]
 HttpUrlText = Annotated[
-    str, StringConstraints(max_length=MAX_URL_LENGTH), CLEAN_TEXT, AfterValidator(_check_http_url)
+    str,
+    Field(max_length=MAX_URL_LENGTH, json_schema_extra={"format": "uri"}),
+    CLEAN_TEXT,
+    AfterValidator(_check_http_url),
 ]
 
 
