@@ -36,6 +36,10 @@ def test_keeps_single_no_break_space():
     assert normalize_html("Rs&nbsp;500") == "<p>Rs&nbsp;500</p>"
 
 
+def test_replaces_no_break_spaces_that_join_three_or_more_words():
+    assert normalize_html("Heavy&nbsp;rain&nbsp;in&nbsp;Pune") == "<p>Heavy rain in Pune</p>"
+
+
 def test_continues_emphasis_across_paragraph_break():
     assert normalize_html("<i>One<br><br>Two</i>") == "<p><em>One</em></p><p><em>Two</em></p>"
 

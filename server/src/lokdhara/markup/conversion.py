@@ -38,6 +38,8 @@ _MARK_TAGS = {
 }
 # A lone no-break space is intentional, as in "Rs&nbsp;500"; a sequence is indentation.
 _COLLAPSIBLE_WHITESPACE = re.compile(r"\s{2,}|[^\S\xa0]")
+# Word processors join whole sentences with no-break spaces, which cannot wrap on a phone.
+_NO_BREAK_CHAIN = re.compile(r"\xa0(?:\S+\xa0)+")
 _BLANK_LINE = re.compile(r"\n[^\S\n]*\n")
 
 
@@ -73,7 +75,10 @@ def _convert_text(text: str | None, context: _Context) -> list[Node]:
     if not text:
         return []
     collapsed_text = _COLLAPSIBLE_WHITESPACE.sub(" ", remove_invalid_characters(text))
-    return [TextRun(collapsed_text, context.marks)]
+    wrappable_text = _NO_BREAK_CHAIN.sub(
+        lambda match: match[0].replace("\xa0", " "), collapsed_text
+    )
+    return [TextRun(wrappable_text, context.marks)]
 
 
 def _convert_element(element: HtmlElement, context: _Context) -> Sequence[Node]:
