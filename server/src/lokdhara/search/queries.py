@@ -27,8 +27,7 @@ from lokdhara.content.queries import PAGE_SIZE, ItemSelect, SchemaT, fetch_page,
 from lokdhara.content.schemas import ListItem
 from lokdhara.schemas import Language, Page
 from lokdhara.search.models import VocabularyWord
-from lokdhara.search.normalization import fold_spelling
-from lokdhara.search.terms import quote_term
+from lokdhara.search.terms import build_exact_query
 
 # The GIN index is unordered, so a common word would make it read and sort most of the table.
 # Such a word fills a page from this many of the newest items.
@@ -74,7 +73,7 @@ async def count_public_items(
     session: AsyncSession, *, model: type[ContentItem], spellings: Collection[str], now: datetime
 ) -> dict[str, int]:
     """Return how many public Hindi items have each exact word, up to MAX_COUNTED_ITEMS."""
-    tsqueries = {spelling: quote_term(fold_spelling(spelling)) for spelling in spellings}
+    tsqueries = {spelling: build_exact_query(spelling, lang="hi") for spelling in spellings}
     parameters = {"tsqueries": list(set(tsqueries.values())), "now": now}
     rows = await session.execute(_select_item_counts(model), parameters)
     item_counts: dict[str, int] = dict(rows.all())
@@ -95,7 +94,6 @@ def _select_matching_page(model: type[ContentItem], schema: type[ListItem]) -> I
     indexed_ids = _select_page_ids(match).where(
         is_page_short,
         match.is_public(_NOW),
-        match.lang == bindparam("lang"),
         tuple_(match.published_at, match.id) < tuple_(_BEFORE_TIME, bindparam("before_id")),
     )
     return (
@@ -109,12 +107,7 @@ def _select_matching_page(model: type[ContentItem], schema: type[ListItem]) -> I
 def _select_item_counts(model: type[ContentItem]) -> ItemSelect:
     tsquery = func.unnest(bindparam("tsqueries", type_=ARRAY(Text))).column_valued()
     match = _alias_matches(model, tsquery)
-    items = (
-        select(match.id)
-        .where(match.is_public(_NOW), match.lang == "hi")
-        .limit(MAX_COUNTED_ITEMS)
-        .subquery()
-    )
+    items = select(match.id).where(match.is_public(_NOW)).limit(MAX_COUNTED_ITEMS).subquery()
     return select(tsquery, select(func.count()).select_from(items).scalar_subquery())
 
 
@@ -130,7 +123,7 @@ def _alias_matches(model: type[ContentItem], tsquery: ColumnElement[str]) -> typ
     caller's conditions or LIMIT, it would often test every row instead.
     """
     matches = (
-        select(model.id, model.lang, model.published_at, model.withdrawn_at)
+        select(model.id, model.published_at, model.withdrawn_at)
         .where(_has_match(model, tsquery))
         .correlate(None)
         .cte(nesting=True)

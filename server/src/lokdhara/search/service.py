@@ -34,7 +34,7 @@ async def search_items(
         session,
         model=model,
         schema=schema,
-        tsquery=build_search_query(words, hindi_readings=readings),
+        tsquery=build_search_query(words, lang=lang, hindi_readings=readings),
         lang=lang,
         before=before,
         now=now,
