@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 
 import { ToastHost } from '@/components/toast-host';
 import { AlertHost } from '@/features/alerts/alert-host';
+import { useRadioPlayer } from '@/features/live/use-radio-player';
 import { SystemTheme } from '@/features/shell/system-theme';
 import { useWithdrawalSync } from '@/queries/use-withdrawal-sync';
 
@@ -11,6 +12,7 @@ export { CrashScreen as ErrorBoundary } from '@/features/shell/fallback-screens'
 export const unstable_settings = { anchor: '(tabs)' };
 
 export default function RootLayout() {
+  useRadioPlayer();
   useWithdrawalSync();
   return (
     <SystemTheme>

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '@/locales/use-translation';
 import { useSaveFailures } from '@/stores/save-failures';
 import { hideToast, showToast, useToast } from '@/stores/toast';
+import { useToastOffset } from '@/stores/toast-offset';
 import {
   FLOATING_SHADOW,
   PAGE_MARGIN,
@@ -30,6 +31,7 @@ export function ToastHost() {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const toast = useToast((state) => state.toast);
+  const offset = useToastOffset((state) => state.offset);
   useAnnouncement(toast?.message);
 
   useEffect(() => useSaveFailures.subscribe(() => showToast(t('common.saveFailed'))), [t]);
@@ -46,7 +48,7 @@ export function ToastHost() {
   }
 
   return (
-    <View style={[styles.host, { bottom: insets.bottom + TAB_BAR_HEIGHT + spacing.md }]}>
+    <View style={[styles.host, { bottom: insets.bottom + TAB_BAR_HEIGHT + offset + spacing.md }]}>
       {toast && (
         <Animated.View
           role="status"

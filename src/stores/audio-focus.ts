@@ -1,10 +1,10 @@
-import { createStore } from 'zustand';
+import { create } from 'zustand';
 
 export type AudioSource = 'video' | 'liveVideo' | 'radio' | 'speech';
 
 type AudioFocusHolder = { source: AudioSource; onFocusLoss: () => void };
 
-const audioFocusStore = createStore<{ holder: AudioFocusHolder | null }>(() => ({ holder: null }));
+const audioFocusStore = create<{ holder: AudioFocusHolder | null }>(() => ({ holder: null }));
 
 /**
  * Call before `source` starts to play, so that only one source plays at a time.

@@ -94,7 +94,7 @@ async function getArtworkFileUrl(): Promise<string | undefined> {
     // In an Android release build, Asset.fromModule gives an image's drawable name as its
     // localUri. The lock screen needs a URL, and a new Asset copies the drawable to a file.
     const { name, type, hash, uri } = Asset.fromModule(
-      require('../../../assets/images/radio-artwork.png'),
+      require('@/assets/images/radio-artwork.png'),
     );
     const artwork = await new Asset({ name, type, hash, uri }).downloadAsync();
     return artwork.localUri ?? undefined;
