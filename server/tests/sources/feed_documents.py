@@ -1,6 +1,5 @@
 from lokdhara.sources.config import CategoryConfig, SourceConfig
-from lokdhara.sources.feeds.conversion import convert_entries
-from lokdhara.sources.feeds.parser import parse_feed
+from lokdhara.sources.feeds.conversion import convert_feed
 from lokdhara.sources.source import Source
 from tests.clock import NOW
 
@@ -48,8 +47,8 @@ def read_feed(document, *, kind="article", lang="en", **source_fields):
     )
     category = CategoryConfig(id="news", section="read", lang=lang, name="News")
     content = document.encode() if isinstance(document, str) else document
-    entries = parse_feed(content, feed_url=FEED_URL)
-    return convert_entries(entries, source=Source(config=config, categories=[category]), now=NOW)
+    source = Source(config=config, categories=[category])
+    return convert_feed(content, feed_url=FEED_URL, source=source, now=NOW)
 
 
 def read_item(item_xml, **source_fields):

@@ -150,11 +150,18 @@ def test_keeps_read_more_link_after_full_text():
         '<p style="letter-spacing:2px"><span style="color:#000"><font size=7>Text</font></span>',
         '<script>alert(1)</script><p onclick="alert(1)">Text<img onerror="alert(1)"></p>',
         '<p><a href="javascript:alert(1)">Text</a></p>',
+        "<script>//<![CDATA[\ntrack()\n//]]></script><p>Text</p>",
         "<table><tr><td><p>Text</p></td></tr></table>",
     ],
 )
 def test_removes_styles_scripts_and_layout_tables(content):
     assert read_article(content=content).body_html == "<p>Text</p>"
+
+
+def test_reads_html_in_untyped_content_element():
+    article = read_article("<content><![CDATA[<p>Text</p><script>track()</script>]]></content>")
+
+    assert article.body_html == "<p>Text</p>"
 
 
 def test_keeps_embed():

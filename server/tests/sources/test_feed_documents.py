@@ -64,6 +64,9 @@ def test_reads_atom_entry():
     [
         {"title": None},
         {"link": None},
+        {"description": "<![CDATA[Not closed"},
+        {"description": "<!-- Not closed"},
+        {"comments": "</media:player>"},
         {"link": "javascript:alert(1)"},
         {"link": "http://[invalid"},
         {"content": "<div>" * 201 + "Text"},
@@ -77,6 +80,19 @@ def test_skips_only_malformed_item(elements):
     )
 
     assert read_titles(document) == ["First", "Third"]
+
+
+def test_skips_only_item_with_unclosed_element():
+    document = build_rss(build_item("<description>Text", guid="1"), build_item(title="Second"))
+
+    assert read_titles(document) == ["Second"]
+
+
+def test_skips_only_item_cut_inside_hindi_character():
+    document = build_rss(build_item(guid="1", description="पानी"), build_item(title="नहर खुली"))
+    word = "पानी".encode()
+
+    assert read_titles(document.encode().replace(word, word[:-1])) == ["नहर खुली"]
 
 
 def test_keeps_first_item_of_duplicate_guid():

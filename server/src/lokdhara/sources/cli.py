@@ -7,15 +7,14 @@ from zoneinfo import ZoneInfo, available_timezones
 import typer
 
 from lokdhara.clock import get_system_time
-from lokdhara.downloads import DownloadError, create_http_client
+from lokdhara.downloads import Download, DownloadError, create_http_client
 from lokdhara.logs import configure_logging
 from lokdhara.publishing import ArticleInput, normalize_article
 from lokdhara.schemas import ItemKind, Language, is_http_url
 from lokdhara.sources.config import DEFAULT_TIME_ZONE, CategoryConfig, SourceConfig
 from lokdhara.sources.downloads import download_source_url
 from lokdhara.sources.errors import SourceError
-from lokdhara.sources.feeds.conversion import convert_entries
-from lokdhara.sources.feeds.parser import FeedEntry, parse_feed
+from lokdhara.sources.feeds.conversion import convert_feed
 from lokdhara.sources.items import SourceItem, derive_item_id
 from lokdhara.sources.source import Source
 
@@ -55,28 +54,29 @@ def preview_feed(
         categories=[CategoryConfig(id=PREVIEW_ID, section="read", lang=lang, name="Preview")],
     )
     try:
-        entries = _read_entries(file_or_url)
+        document, feed_url = _read_document(file_or_url)
+        feed = convert_feed(document, feed_url=feed_url, source=source, now=get_system_time())
     except (DownloadError, OSError, SourceError) as error:
         raise SystemExit(f"Cannot read {file_or_url}: {error}") from None
 
-    feed = convert_entries(entries, source=source, now=get_system_time())
     for item in feed.items:
         typer.echo(_format_item(item, source_id=source_id))
     for skipped_item in feed.skipped_items:
         typer.echo(f"Skipped {skipped_item.reference}: {skipped_item.reason}", err=True)
 
 
-def _read_entries(file_or_url: str) -> list[FeedEntry]:
-    if is_http_url(file_or_url):
-        return asyncio.run(_download_entries(file_or_url))
-    return parse_feed(Path(file_or_url).read_bytes(), feed_url="")
-
-
-async def _download_entries(url: str) -> list[FeedEntry]:
-    async with create_http_client() as client:
-        download = await download_source_url(client, url)
+def _read_document(file_or_url: str) -> tuple[bytes, str]:
+    """Return the document and its URL after redirects, which is empty for a file."""
+    if not is_http_url(file_or_url):
+        return Path(file_or_url).read_bytes(), ""
+    download = asyncio.run(_download_document(file_or_url))
     download.raise_for_status()
-    return parse_feed(download.content, feed_url=download.url)
+    return download.content, download.url
+
+
+async def _download_document(url: str) -> Download:
+    async with create_http_client() as client:
+        return await download_source_url(client, url)
 
 
 def _format_item(item: SourceItem, *, source_id: str) -> str:

@@ -20,7 +20,7 @@ MAX_MESSAGE_LENGTH = 500
 
 
 class SkippedItem(ApiModel):
-    reference: str = Field(description="The item's guid, link, title or WordPress post id.")
+    reference: str = Field(description="The item's guid, link, title, position or post id.")
     reason: str
 
 

@@ -1,7 +1,6 @@
-"""Converts feed entries to the bodies of the publish API. No I/O."""
+"""Converts a feed to the bodies of the publish API. No I/O."""
 
 import re
-from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import datetime
 
@@ -11,8 +10,9 @@ from lokdhara.markup import find_lead_image, html_to_multiline_text, html_to_tex
 from lokdhara.publishing import ArticleInput, SocialPostInput, VideoInput
 from lokdhara.schemas import clean_text
 from lokdhara.sources.errors import InvalidItemError
+from lokdhara.sources.feeds.entries import FeedEntry
 from lokdhara.sources.feeds.media import select_image, select_stream
-from lokdhara.sources.feeds.parser import FeedEntry
+from lokdhara.sources.feeds.parser import MalformedEntry, parse_feed
 from lokdhara.sources.feeds.times import parse_feed_time
 from lokdhara.sources.items import (
     ItemContent,
@@ -34,12 +34,13 @@ class ConvertedFeed:
     skipped_items: list[SkippedItem]
 
 
-def convert_entries(
-    entries: Iterable[FeedEntry], *, source: Source, now: datetime
-) -> ConvertedFeed:
+def convert_feed(document: bytes, *, feed_url: str, source: Source, now: datetime) -> ConvertedFeed:
     items: dict[str, SourceItem] = {}
     skipped_items = []
-    for position, entry in enumerate(entries, start=1):
+    for position, entry in enumerate(parse_feed(document, feed_url=feed_url), start=1):
+        if isinstance(entry, MalformedEntry):
+            skipped_items.append(SkippedItem(reference=f"item {position}", reason=entry.reason))
+            continue
         try:
             item = _convert_entry(entry, source=source, now=now)
             if item.guid in items:
@@ -52,8 +53,6 @@ def convert_entries(
 
 
 def _convert_entry(entry: FeedEntry, *, source: Source, now: datetime) -> SourceItem:
-    if entry.is_truncated:
-        raise InvalidItemError("the document is truncated at this item")
     if not entry.link:
         raise InvalidItemError("no http or https link")
     source_time = _read_source_time(entry, source=source)

@@ -6,8 +6,7 @@ from http import HTTPStatus
 from lokdhara.downloads import Download
 from lokdhara.resources import Resources
 from lokdhara.sources.downloads import download_source_url
-from lokdhara.sources.feeds.conversion import convert_entries
-from lokdhara.sources.feeds.parser import parse_feed
+from lokdhara.sources.feeds.conversion import convert_feed
 from lokdhara.sources.models import SourceState
 from lokdhara.sources.source import Source
 from lokdhara.sources.status import PollResult
@@ -28,8 +27,9 @@ async def import_feed(resources: Resources, *, source: Source) -> PollResult | N
     download.raise_for_status()
 
     # A large feed takes seconds to parse, during which the event loop serves the other jobs.
-    entries = await asyncio.to_thread(parse_feed, download.content, feed_url=download.url)
-    feed = await asyncio.to_thread(convert_entries, entries, source=source, now=resources.clock())
+    feed = await asyncio.to_thread(
+        convert_feed, download.content, feed_url=download.url, source=source, now=resources.clock()
+    )
     rejected_items = await store_items(resources, source=source, items=feed.items)
     return PollResult(
         item_count=len(feed.items) - len(rejected_items),

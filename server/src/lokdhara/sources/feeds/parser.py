@@ -1,6 +1,5 @@
-"""A typed view of feedparser's result. No other module handles its untyped dictionaries."""
+"""Parses RSS and Atom, well-formed or not."""
 
-import html
 import io
 import re
 from dataclasses import dataclass
@@ -8,157 +7,71 @@ from typing import Any
 
 import feedparser
 
-from lokdhara.markup import resolve_http_url
 from lokdhara.sources.errors import SourceError
-from lokdhara.sources.feeds.footers import remove_content_footer, remove_summary_footer
-from lokdhara.sources.feeds.media import Attachment
+from lokdhara.sources.feeds.entries import FeedEntry, read_entry, read_site_url
 from lokdhara.sources.feeds.repairs import repair_document
 
-ESCAPED_AMPERSAND_PATTERN = re.compile(r"&(?:amp|#0*38|#x0*26);")
-LINE_BREAK_TAG_PATTERN = re.compile(r"<br\s*/?>", re.IGNORECASE)
-ROOT_END_TAG_PATTERN = re.compile(rb"</(?:\w+:)?(?:rss|feed|RDF)\s*>")
-DURATION_PATTERN = re.compile(r"(?:(?:(\d{1,3}):)?(\d{1,4}):)?(\d{1,6})(?:\.\d+)?")
-PIXEL_COUNT_PATTERN = re.compile(r"\d{1,6}")
+ROOT_START_TAG_PATTERN = re.compile(rb"<(?:\w+:)?(?:rss|feed|RDF)\b[^<>]*>")
+ITEM_START_PATTERN = re.compile(rb"(?=<(?:item|entry)[\s>])")
+ITEM_END_PATTERN = re.compile(rb"</(?:item|entry|channel|feed)\s*>")
+# An item that leaves an element open absorbs this one, which shows in the entry count.
+SENTINEL_ITEM = b"<item></item>"
+UTF_8_DEVANAGARI_PREFIX = b"\xe0\xa4"
+# feedparser raises these on some unexpected nesting.
+FEEDPARSER_ERRORS = (AssertionError, AttributeError, LookupError, TypeError, ValueError)
 
 
 @dataclass(frozen=True, kw_only=True)
-class FeedEntry:
-    """An RSS item or Atom entry. Absent text is empty, and URLs are absolute."""
-
-    guid: str
-    link: str
-    title_html: str
-    summary_html: str
-    content_html: str
-    media_description_html: str
-    time_text: str
-    category_labels: list[str]
-    attachments: list[Attachment]
-    is_truncated: bool
+class MalformedEntry:
+    reason: str
 
 
-def parse_feed(document: bytes, *, feed_url: str) -> list[FeedEntry]:
-    """Parse RSS or Atom, well-formed or not. Raise SourceError if `document` is neither."""
+def parse_feed(document: bytes, *, feed_url: str) -> list[FeedEntry | MalformedEntry]:
+    """Return the entries in document order. Raise SourceError if `document` is not a feed."""
+    document = repair_document(document)
+    result = _run_feedparser(document)
+    if not result.get("version") and not ROOT_START_TAG_PATTERN.search(document):
+        raise SourceError(f"expected RSS or Atom, received {_describe_document(document)}")
+    site_url = read_site_url(result["feed"], feed_url=feed_url)
+
+    header, *items = ITEM_START_PATTERN.split(document)
+    if result["bozo"] and items:
+        # Parsed as a whole, one item's unclosed tag or invalid byte would corrupt the others.
+        root_tag = ROOT_START_TAG_PATTERN.search(header)
+        prolog = header[: root_tag.end()] if root_tag else b""
+        return [_parse_item(item, prolog=prolog, site_url=site_url) for item in items]
+    if result["bozo"] and not result["entries"]:
+        raise SourceError(f"malformed feed: {result['bozo_exception']}")
+    return [read_entry(entry, site_url=site_url) for entry in result["entries"]]
+
+
+def _parse_item(item: bytes, *, prolog: bytes, site_url: str) -> FeedEntry | MalformedEntry:
+    if not ITEM_END_PATTERN.search(item):
+        return MalformedEntry(reason="malformed XML: the item has no end tag")
+    result = _run_feedparser(prolog + item + SENTINEL_ITEM)
+    if len(result["entries"]) < 2:
+        return MalformedEntry(reason="malformed XML: an element is misplaced or not closed")
+    if UTF_8_DEVANAGARI_PREFIX in item and result["encoding"] != "utf-8":
+        return MalformedEntry(reason="invalid UTF-8, as when text is cut inside a character")
+    return read_entry(result["entries"][0], site_url=site_url)
+
+
+def _run_feedparser(document: bytes) -> dict[str, Any]:
+    """Return feedparser's result, in which `bozo` is true for a malformed document."""
     try:
-        result = feedparser.parse(
+        result: dict[str, Any] = feedparser.parse(
             # A stream, because feedparser would try to open bytes as a file name.
-            io.BytesIO(repair_document(document)),
+            io.BytesIO(document),
             # Publishing does both, and needs the embeds and data-src that feedparser would remove.
             sanitize_html=False,
             resolve_relative_uris=False,
         )
-    except (ValueError, LookupError) as error:
-        raise SourceError(f"malformed feed: {error!r}") from error
-
-    if not result.get("version") and not result.entries:
-        raise SourceError(f"expected RSS or Atom, received {_describe_document(document)}")
-    is_truncated = bool(result.bozo) and not ROOT_END_TAG_PATTERN.search(document)
-    if is_truncated and not result.entries:
-        raise SourceError("the document is truncated before its first item")
-    site_url = _resolve_url(_read_text(result.feed, "link"), base_url=feed_url) or feed_url
-    return [
-        _read_entry(
-            entry, site_url=site_url, is_truncated=is_truncated and entry is result.entries[-1]
-        )
-        for entry in result.entries
-    ]
+    except FEEDPARSER_ERRORS as error:
+        return {"bozo": True, "bozo_exception": error, "feed": {}, "entries": []}
+    return result
 
 
 def _describe_document(document: bytes) -> str:
-    if not document.strip():
+    if not document:
         return "an empty document"
     return "an HTML page" if b"<html" in document.lower() else "another format"
-
-
-def _read_entry(entry: dict[str, Any], *, site_url: str, is_truncated: bool) -> FeedEntry:
-    link = _read_link(entry, site_url=site_url)
-    contents = entry.get("content", [])
-    # feedparser also lists itunes:summary as content, with type text/plain.
-    content = max(contents, key=lambda item: "html" in item["type"], default=None)
-    return FeedEntry(
-        guid=_unescape_ampersands(_read_text(entry, "id")),
-        link=link,
-        title_html=_read_html(entry.get("title_detail")),
-        summary_html=remove_summary_footer(_read_html(entry.get("summary_detail"))),
-        content_html=remove_content_footer(_read_html(content)),
-        media_description_html=_read_text(entry, "media_caption"),
-        time_text=_read_text(entry, "published") or _read_text(entry, "updated"),
-        category_labels=[
-            label for tag in entry.get("tags", []) for label in (tag["term"], tag["label"]) if label
-        ],
-        attachments=_read_attachments(entry, base_url=link or site_url),
-        is_truncated=is_truncated,
-    )
-
-
-def _read_text(element: dict[str, Any], key: str) -> str:
-    # For an unknown element that has attributes, feedparser stores those instead of the text.
-    return element[key] if key in element and isinstance(element[key], str) else ""
-
-
-def _read_link(entry: dict[str, Any], *, site_url: str) -> str:
-    link = _read_text(entry, "feedburner_origlink") or _read_text(entry, "link")
-    # Without a link element feedparser substitutes the guid, which may be an opaque id.
-    if not link or link == entry.get("id"):
-        link = _read_text(entry, "id")
-        if not link.startswith(("http://", "https://", "/")):
-            return ""
-    return _resolve_url(link, base_url=site_url)
-
-
-def _resolve_url(reference: str, *, base_url: str) -> str:
-    return resolve_http_url(_unescape_ampersands(reference), base_url=base_url) or ""
-
-
-def _unescape_ampersands(text: str) -> str:
-    """Decode what feedparser leaves escaped in the guids and URLs of a malformed document."""
-    return ESCAPED_AMPERSAND_PATTERN.sub("&", text)
-
-
-def _read_html(detail: dict[str, str] | None) -> str:
-    if not detail:
-        return ""
-    if "html" in detail["type"]:
-        return detail["value"]
-    # An entity that remains in plain text was escaped twice by the content system.
-    text = html.unescape(LINE_BREAK_TAG_PATTERN.sub("\n", detail["value"]))
-    return html.escape(text, quote=False)
-
-
-def _read_attachments(entry: dict[str, Any], *, base_url: str) -> list[Attachment]:
-    # The enclosure is the publisher's default rendition, so it comes first and wins a tie.
-    elements = [
-        *((element, False) for element in entry.get("enclosures", [])),
-        *((element, False) for element in entry.get("media_content", [])),
-        ({"url": _read_text(entry, "fullimage"), "medium": "image"}, False),
-        *((element, True) for element in entry.get("media_thumbnail", [])),
-    ]
-    return [
-        Attachment(
-            url=url,
-            declared_mime_type=element.get("type", "").partition(";")[0].strip(),
-            medium=element.get("medium", "").lower(),
-            width=_parse_pixel_count(element.get("width", "")),
-            height=_parse_pixel_count(element.get("height", "")),
-            duration_seconds=_parse_duration(
-                element.get("duration") or _read_text(entry, "itunes_duration")
-            ),
-            is_thumbnail=is_thumbnail,
-        )
-        for element, is_thumbnail in elements
-        if (url := _resolve_url(_read_text(element, "url"), base_url=base_url))
-    ]
-
-
-def _parse_pixel_count(text: str) -> int:
-    match = PIXEL_COUNT_PATTERN.match(text.strip())
-    return int(match[0]) if match else 0
-
-
-def _parse_duration(text: str) -> int:
-    """Return the seconds in `754`, `754.2`, `12:34` or `00:12:34`, and 0 for other text."""
-    match = DURATION_PATTERN.fullmatch(text.strip())
-    if match is None:
-        return 0
-    hours, minutes, seconds = map(int, match.groups(default="0"))
-    return hours * 3600 + minutes * 60 + seconds

@@ -6,6 +6,7 @@ import sys
 MEDIA_DESCRIPTION_TAG_PATTERN = re.compile(rb"(</?)media:description\b[^<>]*?(/?>)")
 IMAGE_ELEMENT_PATTERN = re.compile(rb"<image>(.{0,5000}?)</image>", re.DOTALL)
 URL_ELEMENT_PATTERN = re.compile(rb"<url>(.*?)</url>", re.DOTALL)
+SCRIPT_CDATA_PATTERN = re.compile(rb"/[/*] ?<!\[CDATA\[.*?\]\]>", re.DOTALL)
 CHARACTER_REFERENCE_PATTERN = re.compile(rb"&#(?:[xX]([0-9a-fA-F]{1,16})|([0-9]{1,16}));")
 SURROGATE_CODE_POINTS = range(0xD800, 0xE000)
 
@@ -14,6 +15,8 @@ def repair_document(document: bytes) -> bytes:
     # feedparser lets media:description, often a photo caption, replace the summary or the body.
     # Under a name that it does not know, the element is kept apart as `media_caption`.
     document = MEDIA_DESCRIPTION_TAG_PATTERN.sub(rb"\1media:caption\2", document)
+    # A CDATA section in an inline script would end the one that holds the article.
+    document = SCRIPT_CDATA_PATTERN.sub(b"", document)
     document = IMAGE_ELEMENT_PATTERN.sub(_rename_image_element, document)
     return CHARACTER_REFERENCE_PATTERN.sub(_remove_invalid_reference, document).lstrip()
 
