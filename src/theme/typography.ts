@@ -27,6 +27,7 @@ const TEXT_VARIANTS = {
     textTransform: 'uppercase',
   },
   tab: { fontSize: 11.5, fontWeight: '500', lineHeight: 16 },
+  badge: { fontSize: 12, fontWeight: '700', lineHeight: 16 },
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;

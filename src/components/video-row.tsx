@@ -1,0 +1,99 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { VideoListItem } from '@/api/types';
+import { formatSpokenDuration } from '@/locales/format-duration';
+import { formatDay } from '@/locales/format-time';
+import { useTranslation } from '@/locales/use-translation';
+import { useNow } from '@/stores/clock';
+import { IMAGE_ASPECT_RATIO, PAGE_MARGIN, spacing } from '@/theme/metrics';
+import { useTheme } from '@/theme/use-theme';
+
+import { AppText } from './app-text';
+import { type CardAction, ImageCard } from './image-card';
+import { Skeleton, SkeletonBlock, SkeletonLine } from './skeleton';
+import { useNewsImage } from './use-news-image';
+import { usePageWidth } from './use-page-width';
+import { VideoThumbnail } from './video-thumbnail';
+
+type VideoRowProps = {
+  video: VideoListItem;
+  onPress: (video: VideoListItem) => void;
+  /** Replaces the day of publication. */
+  detail?: string;
+  actions?: CardAction[];
+};
+
+const THUMBNAIL = { widthRatio: 0.4, maximumWidth: 200 };
+const SKELETON_ROW_COUNT = 8;
+
+export function VideoRow({ video, onPress, detail, actions }: VideoRowProps) {
+  const { lang } = useTranslation();
+  const { colors } = useTheme();
+  const now = useNow();
+  const width = useThumbnailWidth();
+  const image = useNewsImage({ url: video.thumbUrl, usage: 'thumbnail', width });
+  const detailText = detail ?? formatDay(video.publishedAt, lang, now);
+
+  return (
+    <ImageCard
+      labelParts={[
+        video.title,
+        video.durationSec > 0 && formatSpokenDuration(video.durationSec, lang),
+        detailText,
+      ]}
+      image={image}
+      actions={actions}
+      onPress={() => onPress(video)}
+      style={[styles.row, styles.divider, { borderBottomColor: colors.border }]}
+    >
+      <VideoThumbnail video={video} image={image} width={width} />
+      <View style={styles.text}>
+        <AppText variant="bodyStrong">{video.title}</AppText>
+        <AppText variant="caption" color="textSecondary">
+          {detailText}
+        </AppText>
+      </View>
+    </ImageCard>
+  );
+}
+
+export function VideoListSkeleton() {
+  return (
+    <Skeleton>
+      <VideoRowBlocks rowCount={SKELETON_ROW_COUNT} />
+    </Skeleton>
+  );
+}
+
+/** The shapes of `rowCount` rows, for use inside a Skeleton. */
+export function VideoRowBlocks({ rowCount }: { rowCount: number }) {
+  const width = useThumbnailWidth();
+  return Array.from({ length: rowCount }, (_, index) => (
+    <View key={index} style={styles.row}>
+      <SkeletonBlock style={{ width, aspectRatio: IMAGE_ASPECT_RATIO }} />
+      <View style={[styles.text, styles.skeletonText]}>
+        <SkeletonLine />
+        <SkeletonLine width="75%" />
+        <SkeletonLine height={10} width="35%" />
+      </View>
+    </View>
+  ));
+}
+
+function useThumbnailWidth(): number {
+  const { contentWidth } = usePageWidth();
+  return Math.min(Math.round(contentWidth * THUMBNAIL.widthRatio), THUMBNAIL.maximumWidth);
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: 14,
+    marginHorizontal: PAGE_MARGIN,
+    paddingVertical: spacing.md,
+  },
+  divider: { borderBottomWidth: StyleSheet.hairlineWidth },
+  text: { flex: 1, gap: spacing.xs },
+  skeletonText: { gap: spacing.md, paddingTop: spacing.xs },
+});
