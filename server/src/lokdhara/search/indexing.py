@@ -41,7 +41,8 @@ async def add_vocabulary(session: AsyncSession, *, text: str, published_at: date
         VocabularyWord.spelling == words.c.spelling,
         VocabularyWord.expires_at >= required_until,
     )
-    new_rows = select(words, literal(required_until + _RENEWAL_INTERVAL)).where(~is_recorded)
-    await session.execute(
-        insert(VocabularyWord).from_select(["skeleton", "spelling", "expires_at"], new_rows)
-    )
+    # Not INSERT ... SELECT: on a small table its plan rescans the inserted rows for every word.
+    new_words = (await session.execute(select(words).where(~is_recorded))).mappings().all()
+    if new_words:
+        statement = insert(VocabularyWord).values(expires_at=required_until + _RENEWAL_INTERVAL)
+        await session.execute(statement, [dict(word) for word in new_words])
