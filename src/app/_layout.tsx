@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 
 import { ToastHost } from '@/components/toast-host';
 import { AlertHost } from '@/features/alerts/alert-host';
+import { useFeedbackSync } from '@/features/feedback/feedback-queue';
 import { useRadioPlayer } from '@/features/live/use-radio-player';
 import { SystemTheme } from '@/features/shell/system-theme';
 import { useWithdrawalSync } from '@/queries/use-withdrawal-sync';
@@ -14,6 +15,7 @@ export const unstable_settings = { anchor: '(tabs)' };
 export default function RootLayout() {
   useRadioPlayer();
   useWithdrawalSync();
+  useFeedbackSync();
   return (
     <SystemTheme>
       <Stack screenOptions={{ headerShown: false }}>

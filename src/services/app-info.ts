@@ -1,0 +1,15 @@
+import Constants from 'expo-constants';
+import { manufacturer, modelName, osName, osVersion } from 'expo-device';
+
+const UNKNOWN = 'unknown';
+
+export function getAppVersion(): string {
+  return Constants.expoConfig?.version ?? UNKNOWN;
+}
+
+/** "Lava Z2, Android 10". It omits the device's name, which often holds its owner's. */
+export function describeDevice(): string {
+  const model = [manufacturer, modelName].filter(Boolean).join(' ');
+  const system = [osName, osVersion].filter(Boolean).join(' ');
+  return [model, system].filter(Boolean).join(', ') || UNKNOWN;
+}
