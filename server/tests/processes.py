@@ -55,7 +55,7 @@ async def start_api(
     with socket.create_server(("127.0.0.1", 0)) as probe_socket:
         port = probe_socket.getsockname()[1]
     url = f"http://127.0.0.1:{port}"
-    arguments = ["lokdhara.main:create_app", "--factory", "--port", str(port)]
+    arguments = ["lokdhara.main:create_app", "--factory", "--no-server-header", "--port", str(port)]
 
     async with start_process(
         "uvicorn", *arguments, environment=environment, log_file=log_file

@@ -46,6 +46,7 @@ async def test_check_url_prevents_the_request_to_a_redirect_target(http_client, 
         ({"body": b"not gzip", "headers": {"Content-Encoding": "gzip"}}, "DecodingError"),
         ({"headers": {"Content-Encoding": "br"}}, "'br' was not requested"),
         ({"status": 302, "headers": {"Location": "/"}}, "more than 5 redirects"),
+        ({"status": 302, "headers": {"Location": "http://127.0.0.1:65536/"}}, "not a valid http"),
         ({"resets_connection": True}, "ReadError|RemoteProtocolError"),
     ],
 )

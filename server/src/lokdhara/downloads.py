@@ -8,6 +8,8 @@ from importlib.metadata import version
 
 import httpx
 
+from lokdhara.schemas import is_http_url
+
 MAX_REDIRECTS = 5
 
 
@@ -54,6 +56,8 @@ async def download_url(
         async with asyncio.timeout(timeout_seconds):
             request = client.build_request("GET", url, headers=headers)
             for _ in range(MAX_REDIRECTS + 1):
+                if not is_http_url(str(request.url)):
+                    raise DownloadError("the URL or a redirect's target is not a valid http(s) URL")
                 if check_url is not None:
                     check_url(request.url)
                 async with aclosing(await client.send(request, stream=True)) as response:

@@ -7,7 +7,7 @@ import pytest
 from sqlalchemy import text
 
 from lokdhara.clock import get_system_time
-from tests.databases import refuse_connections
+from tests.databases import create_temporary_database, refuse_connections
 from tests.factories import insert_article
 from tests.processes import start_api, start_process
 from tests.waiting import wait_until
@@ -38,6 +38,16 @@ async def test_migrate_reports_a_refused_connection_in_one_line(
 
     [line] = log_path.read_text().splitlines()
     assert line.startswith("Cannot connect to DATABASE_URL: ")
+
+
+async def test_concurrent_migrations_both_succeed(process_options):
+    async with create_temporary_database() as empty_database_url:
+        process_options["environment"]["DATABASE_URL"] = empty_database_url
+        async with (
+            start_process("lokdhara", "migrate", **process_options) as first,
+            start_process("lokdhara", "migrate", **process_options) as second,
+        ):
+            assert (await first.wait(), await second.wait()) == (0, 0)
 
 
 async def test_worker_exits_with_status_0_on_sigterm(process_options, log_path):

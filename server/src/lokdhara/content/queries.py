@@ -16,6 +16,7 @@ from lokdhara.content import schemas
 from lokdhara.content.cursors import Cursor, format_cursor
 from lokdhara.content.models import ContentItem, ItemCount, Withdrawal
 from lokdhara.content.schemas import ListItem
+from lokdhara.images import IMAGE_PATH_PREFIX
 from lokdhara.schemas import ItemKind, Language, Page
 
 PAGE_SIZE = 20
@@ -166,7 +167,7 @@ def _select_public_items(model: type[ContentItem], schema: type[ListItem]) -> It
     category_name = select(Category.name).where(Category.id == model.category_id)
     count = select(ItemCount.total_count).where(ItemCount.belongs_to(model)).correlate(model)
     total_count = func.coalesce(count.scalar_subquery(), 0)
-    image_path = "/images/" + model.image_id
+    image_path = IMAGE_PATH_PREFIX + model.image_id
     columns = {
         **model.__table__.columns,
         "category_name": category_name.scalar_subquery(),

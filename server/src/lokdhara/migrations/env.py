@@ -3,7 +3,7 @@ from importlib import import_module
 from pathlib import Path
 
 from alembic import context
-from sqlalchemy import Connection
+from sqlalchemy import Connection, func, select
 
 import lokdhara
 from lokdhara.database import Base, create_database_engine
@@ -19,6 +19,8 @@ def import_models() -> None:
 def run_migrations(connection: Connection) -> None:
     context.configure(connection=connection, target_metadata=Base.metadata)
     with context.begin_transaction():
+        # Serialises hosts that migrate at the same time.
+        connection.execute(select(func.pg_advisory_xact_lock(func.hashtextextended("migrate", 0))))
         context.run_migrations()
 
 
