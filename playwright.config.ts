@@ -28,7 +28,7 @@ export default defineConfig({
     hasTouch: true,
     timezoneId: 'Asia/Kolkata',
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
   },
   webServer: [
     {

@@ -18,7 +18,9 @@ type NewsImageProps = NewsImageSource & {
   aspectRatio?: number;
   /** Without it the image is decorative. */
   alt?: string | null;
-  onLoad?: (size: { width: number; height: number }) => void;
+  /** `contain` shows the whole of a picture whose aspect ratio is unknown. */
+  contentFit?: 'cover' | 'contain';
+  onLoad?: () => void;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -39,6 +41,7 @@ export function NewsImageView({
   width,
   aspectRatio = IMAGE_ASPECT_RATIO,
   alt,
+  contentFit = 'cover',
   isInCard = false,
   onLoad,
   style,
@@ -47,13 +50,13 @@ export function NewsImageView({
   const transferRef = useRef({ startTime: 0, byteCount: 0 });
   const uri = image.remoteUrl ?? image.localUri;
 
-  function handleLoad({ cacheType, source }: ImageLoadEventData) {
+  function handleLoad({ cacheType }: ImageLoadEventData) {
     const { startTime, byteCount } = transferRef.current;
     if (image.remoteUrl && cacheType === 'none' && byteCount > 0) {
       recordImageTransfer({ byteCount, durationMs: Date.now() - startTime });
     }
     image.handleLoad();
-    onLoad?.(source);
+    onLoad?.();
   }
 
   return (
@@ -66,7 +69,8 @@ export function NewsImageView({
           source={{ uri }}
           recyclingKey={uri}
           placeholder={image.remoteUrl && image.localUri ? { uri: image.localUri } : null}
-          placeholderContentFit="cover"
+          contentFit={contentFit}
+          placeholderContentFit={contentFit}
           alt={alt ?? ''}
           accessible={Boolean(alt)}
           cachePolicy={image.remoteUrl ? 'memory-disk' : 'memory'}

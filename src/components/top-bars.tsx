@@ -10,7 +10,7 @@ import {
   TOP_BAR_HEIGHT,
   TOUCH_TARGET_SIZE,
 } from '@/theme/metrics';
-import { BAR_FONT_SCALE_LIMIT } from '@/theme/typography';
+import { BAR_FONT_SCALE_LIMIT, type TextVariant } from '@/theme/typography';
 
 import { AppText } from './app-text';
 import { IconButton } from './icon-button';
@@ -18,10 +18,12 @@ import { IconButton } from './icon-button';
 /** The bar of a tab's screen: a large title, with `children` as its actions. */
 export function TabTopBar({
   title,
+  titleVariant = 'title',
   leading,
   children,
 }: {
   title: string;
+  titleVariant?: TextVariant;
   leading?: ReactNode;
   children?: ReactNode;
 }) {
@@ -30,7 +32,7 @@ export function TabTopBar({
       {leading}
       <AppText
         role="heading"
-        variant={leading ? 'brand' : 'title'}
+        variant={titleVariant}
         numberOfLines={1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}

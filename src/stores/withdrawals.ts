@@ -47,6 +47,13 @@ export async function addWithdrawal(
   await applyWithdrawnIds(files, kind, [...new Set([...useWithdrawals.getState()[kind], itemId])]);
 }
 
+/** Applies a 200 reply for one item, which the newsroom may have published again. */
+export function removeWithdrawal(kind: ItemKind, itemId: string): void {
+  const itemIds = useWithdrawals.getState()[kind];
+  if (!itemIds.includes(itemId)) return;
+  void useWithdrawals.saveState({ [kind]: itemIds.filter((id) => id !== itemId) });
+}
+
 async function applyWithdrawnIds(
   files: FileService,
   kind: ItemKind,

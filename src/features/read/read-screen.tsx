@@ -5,9 +5,13 @@ import { IconButton } from '@/components/icon-button';
 import { LanguageToggle } from '@/components/language-toggle';
 import { ScreenFrame } from '@/components/screen-frame';
 import { TabTopBar } from '@/components/top-bars';
+import { usePageWidth } from '@/components/use-page-width';
 import { useTranslation } from '@/locales/use-translation';
 
 import { ArticleFeed } from './article-feed';
+
+/** On a narrower screen the top bar has room for the name or the mark, not both. */
+const MINIMUM_WIDTH_FOR_MARK = 360;
 
 type ReadScreenProps = {
   /** Called whenever the list goes from no headlines to some. */
@@ -16,9 +20,14 @@ type ReadScreenProps = {
 
 export function ReadScreen({ onHeadlinesShown }: ReadScreenProps) {
   const { t, lang } = useTranslation();
+  const isNarrow = usePageWidth().pageWidth < MINIMUM_WIDTH_FOR_MARK;
   return (
     <ScreenFrame isTab>
-      <TabTopBar title={t('common.appName')} leading={<BrandMark size={30} />}>
+      <TabTopBar
+        title={t('common.appName')}
+        titleVariant={isNarrow ? 'section' : 'brand'}
+        leading={!isNarrow && <BrandMark size={30} />}
+      >
         <LanguageToggle isCompact />
         <IconButton
           icon="chatbubbles-outline"
