@@ -7,6 +7,7 @@ import { moreStates } from './more';
 import { readStates } from './read';
 import type { ScreenState } from './screen-state';
 import { searchStates } from './search';
+import { shellStates } from './shell';
 import { socialStates } from './social';
 import { videosStates } from './videos';
 import { weatherStates } from './weather';
@@ -20,6 +21,7 @@ export const SCREEN_STATES: ScreenState[] = [
   ...moreStates,
   ...readStates,
   ...searchStates,
+  ...shellStates,
   ...socialStates,
   ...videosStates,
   ...weatherStates,

@@ -1,4 +1,4 @@
-import { hashKey, type QueryKey, queryOptions } from '@tanstack/react-query';
+import { hashKey, type QueryClient, type QueryKey, queryOptions } from '@tanstack/react-query';
 import * as v from 'valibot';
 
 import { createPersistedStore } from '@/stores/persisted-store';
@@ -19,6 +19,12 @@ const useQuerySnapshots = createPersistedStore({
   }),
   initialState: { snapshots: [] },
 });
+
+/** Discards every reply, in memory and in storage. */
+export function clearQueries(queryClient: QueryClient): void {
+  void useQuerySnapshots.saveState({ snapshots: [] });
+  queryClient.clear();
+}
 
 /** Returns the options of a query whose last reply is there at once after a restart, then refreshed. */
 export function createPersistedQuery<Data>(

@@ -22,7 +22,7 @@ export type ArticleState = { isFetching: boolean } & (
 export function useArticle(articleId: string, shouldFetch: boolean): ArticleState {
   const services = useServices();
   const bookmark = useBookmark('article', articleId);
-  const isWithdrawn = useWithdrawals((state) => state.article.includes(articleId));
+  const isListedAsWithdrawn = useWithdrawals((state) => state.article.includes(articleId));
 
   const { data: storedArticle, isPending: isStoragePending } = useQuery({
     queryKey: ['stored-article', articleId],
@@ -36,6 +36,7 @@ export function useArticle(articleId: string, shouldFetch: boolean): ArticleStat
     enabled: shouldFetch,
   });
 
+  const isWithdrawn = isListedAsWithdrawn || hasHttpStatus(error, 410);
   const article = data ?? storedArticle;
   if (isWithdrawn && !bookmark) return { status: 'withdrawn', isFetching };
   if (article)

@@ -19,7 +19,7 @@ export function BodyTable({ tnode, style }: CustomRendererProps<TBlock>) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
-  const emWidth = Number(tnode.getNativeStyles().fontSize) * fontScale;
+  const emWidth = Number(tnode.styles.nativeTextFlow.fontSize) * fontScale;
   const rows = layOutTable(listRows(tnode));
 
   return (
