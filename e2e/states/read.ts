@@ -57,7 +57,7 @@ export const readStates: ScreenState[] = [
         route.fulfill({ json: { items: [], nextCursor: null } }),
       );
       await page.getByRole('tab').nth(2).click();
-      await expect(page.getByText(t('read.empty.title'))).toBeVisible();
+      await expect(page.getByText(t('common.list.article.empty'))).toBeVisible();
     },
   },
   {

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { VideoListItem } from '@/api/types';
-import { formatSpokenDuration } from '@/locales/format-duration';
 import { formatDay } from '@/locales/format-time';
 import { useTranslation } from '@/locales/use-translation';
 import { useNow } from '@/stores/clock';
@@ -13,6 +12,7 @@ import { type CardAction, ImageCard } from './image-card';
 import { Skeleton, SkeletonBlock, SkeletonLine } from './skeleton';
 import { useNewsImage } from './use-news-image';
 import { usePageWidth } from './use-page-width';
+import { getVideoLabel } from './video-label';
 import { VideoThumbnail } from './video-thumbnail';
 
 type VideoRowProps = {
@@ -36,11 +36,7 @@ export function VideoRow({ video, onPress, detail, actions }: VideoRowProps) {
 
   return (
     <ImageCard
-      labelParts={[
-        video.title,
-        video.durationSec > 0 && formatSpokenDuration(video.durationSec, lang),
-        detailText,
-      ]}
+      labelParts={[getVideoLabel(video, lang), detailText]}
       image={image}
       actions={actions}
       onPress={() => onPress(video)}

@@ -3,15 +3,13 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import type { ArticleListItem } from '@/api/types';
 import { ArticleCard, ArticleListSkeleton } from '@/components/article-card';
 import { CategoryStrip } from '@/components/category-strip';
+import { EmptyCategoryPanel } from '@/components/empty-category-panel';
 import { OfflineBanner } from '@/components/offline-banner';
 import { openArticle } from '@/components/open-article';
 import { PagedListView } from '@/components/paged-list-view';
-import { StatusPanel } from '@/components/status-panel';
 import type { Language } from '@/domain/language';
-import { RETENTION_DAYS } from '@/domain/retention';
 import { useTranslation } from '@/locales/use-translation';
 import { usePagedList } from '@/queries/use-paged-list';
-import { useRefresh } from '@/queries/use-refresh';
 import { useServices } from '@/services/services';
 
 import { CachedArticleList } from './cached-article-list';
@@ -57,7 +55,7 @@ export function ArticleFeed({ lang, onHeadlinesShown }: ArticleFeedProps) {
       {status === 'offline' && (
         <CachedArticleList key={categoryId} lang={lang} categoryId={categoryId} />
       )}
-      {status === 'ready' && items.length === 0 && <EmptyCategoryPanel />}
+      {status === 'ready' && items.length === 0 && <EmptyCategoryPanel kind="article" />}
       {(status === 'loading' || hasHeadlines) && (
         <PagedListView
           key={categoryId}
@@ -70,18 +68,5 @@ export function ArticleFeed({ lang, onHeadlinesShown }: ArticleFeedProps) {
         />
       )}
     </>
-  );
-}
-
-function EmptyCategoryPanel() {
-  const { t } = useTranslation();
-  const { refresh, isRefreshing } = useRefresh();
-  return (
-    <StatusPanel
-      icon="newspaper-outline"
-      title={t('read.empty.title')}
-      message={t('read.empty.message', { dayCount: RETENTION_DAYS.article })}
-      action={{ label: t('read.empty.action'), onPress: refresh, isBusy: isRefreshing }}
-    />
   );
 }

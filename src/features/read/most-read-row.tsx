@@ -6,11 +6,7 @@ import { SkeletonBlock } from '@/components/skeleton';
 import { Touchable } from '@/components/touchable';
 import { usePageWidth } from '@/components/use-page-width';
 import type { Language } from '@/domain/language';
-import { filterUnexpired } from '@/domain/retention';
 import { useTranslation } from '@/locales/use-translation';
-import { useFrozenValue } from '@/queries/use-frozen-value';
-import { useNow } from '@/stores/clock';
-import { useUnwithdrawnItems } from '@/stores/withdrawals';
 import { PAGE_MARGIN, radii, spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/use-theme';
 
@@ -26,9 +22,7 @@ const MAXIMUM_LINE_COUNT = 3;
 export function MostReadRow({ lang, isFrozen }: { lang: Language; isFrozen: boolean }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { data, isPending } = useMostRead(lang);
-  const shownData = useFrozenValue(data, isFrozen) ?? [];
-  const items = useUnwithdrawnItems('article', filterUnexpired(shownData, 'article', useNow()));
+  const { items, isPending } = useMostRead(lang, isFrozen);
   const width = Math.min(
     CARD_WIDTH * useWindowDimensions().fontScale,
     usePageWidth().contentWidth - PAGE_MARGIN,
@@ -53,7 +47,7 @@ export function MostReadRow({ lang, isFrozen }: { lang: Language; isFrozen: bool
         {items.map((article, index) => (
           <Touchable
             key={article.id}
-            aria-label={`${t('read.rank', { rank: index + 1 })}, ${article.title}`}
+            aria-label={`${t('common.list.rank', { rank: index + 1 })}, ${article.title}`}
             onPress={() => openArticle(article.id, { items })}
             style={[styles.card, cardSize, { backgroundColor: colors.surface }]}
           >

@@ -1,9 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
-
 import { type ApiClient, getData } from '@/api/client';
 import type { ArticleListItem, Page } from '@/api/types';
 import type { Language } from '@/domain/language';
-import { createPersistedQuery } from '@/queries/persisted-query';
+import { useRanking } from '@/queries/use-ranking';
 import { useServices } from '@/services/services';
 
 export type ArticleFilter = { lang: Language; categoryId: string | null };
@@ -18,11 +16,12 @@ export function createArticlePageFetcher(api: ApiClient, { lang, categoryId }: A
     );
 }
 
-export function useMostRead(lang: Language) {
+export function useMostRead(lang: Language, isFrozen: boolean) {
   const { api } = useServices();
-  return useQuery(
-    createPersistedQuery(['most-read', lang], (signal) =>
-      getData(api.GET('/most-read', { params: { query: { lang } }, signal })),
-    ),
-  );
+  return useRanking({
+    kind: 'article',
+    queryKey: ['most-read', lang],
+    fetchItems: (signal) => getData(api.GET('/most-read', { params: { query: { lang } }, signal })),
+    isFrozen,
+  });
 }
