@@ -99,7 +99,3 @@ class ItemCount(Base):
     item_id: Mapped[str] = mapped_column(ID_TYPE, primary_key=True)
     total_count: Mapped[int] = mapped_column(BigInteger)
     recent_count: Mapped[int] = mapped_column(BigInteger)
-
-    @classmethod
-    def belongs_to(cls, model: type[ContentItem]) -> ColumnElement[bool]:
-        return and_(cls.kind == model.kind, cls.item_id == model.id)

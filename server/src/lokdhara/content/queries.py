@@ -8,8 +8,9 @@ from datetime import datetime, timedelta
 from functools import cache
 from typing import Any, TypeVar
 
-from sqlalchemy import DateTime, Select, bindparam, func, select, tuple_
+from sqlalchemy import DateTime, Select, bindparam, func, select, true, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
 
 from lokdhara.categories.models import Category
 from lokdhara.content import schemas
@@ -148,11 +149,20 @@ def _select_category_page(model: type[ContentItem], schema: type[ListItem]) -> I
 
 @cache
 def _select_ranking(model: type[ContentItem], schema: type[ListItem]) -> ItemSelect:
-    return (
+    count = aliased(ItemCount)
+    # LATERAL with LIMIT makes the plan walk the counts' index from the top. A plain join's
+    # generic plan reads and sorts every item instead.
+    item = (
         _select_public_items(model, schema)
-        .join(ItemCount, ItemCount.belongs_to(model))
-        .where(model.lang == bindparam("lang"), ItemCount.recent_count > 0)
-        .order_by(ItemCount.recent_count.desc(), model.published_at.desc(), model.id.desc())
+        .where(model.id == count.item_id, model.lang == bindparam("lang"))
+        .limit(1)
+        .lateral()
+    )
+    return (
+        select(item)
+        .join_from(count, item, true())
+        .where(count.kind == model.kind, count.recent_count > 0)
+        .order_by(count.recent_count.desc(), item.c.published_at.desc(), item.c.id.desc())
         .limit(RANKING_SIZE)
     )
 
@@ -165,7 +175,7 @@ def _select_item(model: type[ContentItem], schema: type[ListItem]) -> ItemSelect
 def _select_public_items(model: type[ContentItem], schema: type[ListItem]) -> ItemSelect:
     """Select one column for each field of `schema`, from the items that are public at `now`."""
     category_name = select(Category.name).where(Category.id == model.category_id)
-    count = select(ItemCount.total_count).where(ItemCount.belongs_to(model)).correlate(model)
+    count = select(ItemCount.total_count).filter_by(kind=model.kind, item_id=model.id)
     total_count = func.coalesce(count.scalar_subquery(), 0)
     image_path = IMAGE_PATH_PREFIX + model.image_id
     columns = {
