@@ -12,7 +12,8 @@ import { showToast } from '@/stores/toast';
 
 type BookmarkActions = {
   toggleBookmark: (content: BookmarkContent) => Promise<void>;
-  removeWithUndo: (bookmark: Bookmark) => Promise<void>;
+  /** Resolves to whether the bookmark was removed. */
+  removeWithUndo: (bookmark: Bookmark) => Promise<boolean>;
 };
 
 /** Bookmark changes with their toasts. */
@@ -21,11 +22,12 @@ export function useBookmarkActions(): BookmarkActions {
   const services = useServices();
 
   async function removeWithUndo(bookmark: Bookmark) {
-    if (!(await removeBookmark(bookmark))) return;
+    if (!(await removeBookmark(bookmark))) return false;
     showToast(t('common.bookmark.removed'), {
       label: t('common.undo'),
       onPress: () => void restoreBookmark(bookmark),
     });
+    return true;
   }
 
   async function toggleBookmark(content: BookmarkContent) {

@@ -1,6 +1,7 @@
 import { RENDITION_WIDTHS, type RenditionWidth } from '@/domain/image-policy';
 import type { Services } from '@/services/services';
 
+import { recordImageTransfer } from './connection';
 import { enqueueWrite } from './stored-files';
 
 export type StorageServices = Pick<Services, 'api' | 'files' | 'imageCache'>;
@@ -55,6 +56,29 @@ export function storeLoadedImages(
     }
     return true;
   });
+}
+
+/**
+ * Downloads and stores the rendition, unless the phone holds one at least as wide. A failed
+ * download leaves the image out. Resolves to false only if the file cannot be written.
+ */
+export async function downloadImage(
+  services: StorageServices,
+  imageUrl: string,
+  width: RenditionWidth,
+): Promise<boolean> {
+  const localImage = await findLocalImage(services, imageUrl);
+  if (localImage && localImage.width >= width) return storeLoadedImages(services, [imageUrl]);
+
+  const startedAt = Date.now();
+  const url = getRenditionUrl(services, imageUrl, width);
+  if (!(await services.imageCache.prefetchImage(url))) return true;
+  const durationMs = Date.now() - startedAt;
+
+  const isStored = await storeLoadedImages(services, [imageUrl]);
+  const byteCount = await services.files.getByteCount(getImagePath(imageUrl, width));
+  recordImageTransfer({ byteCount, durationMs });
+  return isStored;
 }
 
 function getImagePath(imageUrl: string, width: RenditionWidth): string {

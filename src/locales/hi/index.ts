@@ -5,6 +5,7 @@ import common from './common.json';
 import feedback from './feedback.json';
 import live from './live.json';
 import more from './more.json';
+import offline from './offline.json';
 import read from './read.json';
 import search from './search.json';
 import settings from './settings.json';
@@ -20,6 +21,7 @@ export const hi = {
   feedback,
   live,
   more,
+  offline,
   read,
   search,
   settings,

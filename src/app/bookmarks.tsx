@@ -1,0 +1,5 @@
+import { BookmarksScreen } from '@/features/bookmarks/bookmarks-screen';
+
+export default function BookmarksRoute() {
+  return <BookmarksScreen />;
+}
