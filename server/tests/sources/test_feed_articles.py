@@ -68,6 +68,15 @@ def test_lead_image_is_not_repeated_in_body(image_xml):
     assert (article.image_url, article.body_html) == (IMAGE_URL, "<p>Text</p>")
 
 
+def test_prefers_body_image_to_summary_thumbnail():
+    article = read_article(
+        description='<![CDATA[<img src="/a-150x150.jpg">Summary]]>',
+        content=f'<img src="{IMAGE_URL}"><p>Text</p>',
+    )
+
+    assert article.image_url == IMAGE_URL
+
+
 def test_selects_widest_image():
     article = read_article(
         '<enclosure url="/bulletin.mp3" type="audio/mpeg"/><media:thumbnail url="/thumbnail.jpg"/>'

@@ -1,4 +1,4 @@
-"""Converts a feed to the bodies of the publish API. No I/O."""
+"""Converts a feed to the bodies of the publish API."""
 
 import re
 from dataclasses import dataclass
@@ -97,8 +97,10 @@ def _build_article(entry: FeedEntry, *, source: Source, published_at: datetime) 
     has_content = any(character.isalnum() for character in content_text)
     if has_content:
         body_html = entry.content_html
+    elif content_text:
+        body_html = entry.summary_html
     else:
-        body_html = entry.summary_html if content_text else entry.content_html + entry.summary_html
+        body_html = entry.content_html + entry.summary_html
     return ArticleInput(
         lang=category.lang,
         category_id=category.id,
@@ -106,7 +108,7 @@ def _build_article(entry: FeedEntry, *, source: Source, published_at: datetime) 
         summary=summary,
         body_html=body_html,
         is_excerpt=not has_content or content_text == summary,
-        image_url=_find_image_url(entry, fallback_html=entry.summary_html),
+        image_url=_find_image_url(entry, fallback_html=entry.content_html + entry.summary_html),
         image_alt=html_to_short_text(entry.media_description_html),
         share_url=entry.link,
         published_at=published_at,

@@ -1,4 +1,4 @@
-"""One poll of a WordPress site: compare its listing with the import records, then catch up."""
+"""One poll of a WordPress site: import the differences between its listing and the records."""
 
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field
