@@ -10,6 +10,8 @@ from dev.cross_origin import allow_cross_origin_requests
 from dev.faults import add_fault_switches
 from dev.hls_origin import router as hls_router
 from dev.smtp_sink import ReceivedMail, SmtpSink
+from dev.weather_source import create_weather_router
+from lokdhara.clock import Clock
 
 
 def wrap_api(production_app: FastAPI, *, ready_event: asyncio.Event) -> FastAPI:
@@ -26,11 +28,12 @@ def wrap_api(production_app: FastAPI, *, ready_event: asyncio.Event) -> FastAPI:
     return app
 
 
-def create_stand_in_app(*, catalog: Catalog, smtp_sink: SmtpSink) -> FastAPI:
+def create_stand_in_app(*, catalog: Catalog, smtp_sink: SmtpSink, clock: Clock) -> FastAPI:
     """Create the stand-ins for the broadcaster's HTTP services."""
     app = _create_base_app()
     app.include_router(create_content_router(catalog))
     app.include_router(hls_router)
+    app.include_router(create_weather_router(clock))
 
     @app.get("/_dev/mail")
     async def list_mail() -> list[ReceivedMail]:

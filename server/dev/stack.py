@@ -19,7 +19,9 @@ from dev.database import prepare_database
 from dev.environment import require_publish_token
 from dev.http_server import serve_http
 from dev.network import Listeners
+from dev.readiness import wait_for_weather
 from dev.smtp_sink import SmtpSink, serve_smtp
+from dev.weather_source import REPORT_PATH
 from lokdhara.clock import Clock, get_system_time
 from lokdhara.jobs import run_jobs_forever
 from lokdhara.main import build_app
@@ -46,7 +48,7 @@ async def run_stack(
         resources = replace(create_resources(settings), clock=clock)
         production_app = build_app(resources)
         api_app = wrap_api(production_app, ready_event=ready_event)
-        stand_in_app = create_stand_in_app(catalog=catalog, smtp_sink=smtp_sink)
+        stand_in_app = create_stand_in_app(catalog=catalog, smtp_sink=smtp_sink, clock=clock)
         for service in (
             aclosing(resources),
             serve_smtp(smtp_sink, listeners.smtp_socket),
@@ -59,10 +61,12 @@ async def run_stack(
         for app in (api_app, stand_in_app):
             exit_stack.callback(app.state.fault_registry.clear_faults)
 
-        # A SOURCES_FILE from the environment replaces the sample content.
-        if settings.sources_file == sources_file:
-            async with _create_api_client(production_app, settings) as client:
+        # Start-up waits only for the stand-ins, not for a source that the environment names.
+        async with _create_api_client(production_app, settings) as client:
+            if settings.sources_file == sources_file:
                 await seed_content(client, catalog)
+            if settings.weather_source_url == listeners.stand_in_url + REPORT_PATH:
+                await wait_for_weather(client, start_time=catalog.start_time)
         ready_event.set()
         yield
 
@@ -74,6 +78,7 @@ def _load_settings_with_stand_ins(listeners: Listeners, *, sources_file: Path) -
         "IMAGE_HOSTS": listeners.host,
         "LIVE_VIDEO_URL": f"{listeners.stand_in_url}/hls/live/video/master.m3u8",
         "LIVE_AUDIO_URL": f"{listeners.stand_in_url}/hls/live/audio/master.m3u8",
+        "WEATHER_SOURCE_URL": listeners.stand_in_url + REPORT_PATH,
         "SMTP_URL": listeners.smtp_url,
     }
     for name, value in stand_in_variables.items():

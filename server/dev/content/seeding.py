@@ -1,23 +1,18 @@
 """Completes the sample content through the API, as a newsroom and its readers would."""
 
 import asyncio
-import time
-from collections.abc import Awaitable, Callable, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass
 
 import httpx
 
 from dev.content.catalog import Catalog, get_item_id, is_in_feed
 from dev.content.samples import LANGUAGES, CategorizedSample, SampleArticle
-from dev.errors import StartupError
+from dev.readiness import wait_until
 from lokdhara.content.queries import RANKING_SIZE
 from lokdhara.publishing.schemas import ArticleInput
 from lokdhara.publishing.status import PublishStatus
 from lokdhara.schemas import Language
-
-POLL_INTERVAL_SECONDS = 0.2
-# Longer than the import interval, so that one failed import is retried.
-POLL_TIMEOUT_SECONDS = 90
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -37,7 +32,7 @@ async def seed_content(client: httpx.AsyncClient, catalog: Catalog) -> None:
     `client` must send the publish token.
     """
     # The import comes first because it creates the categories.
-    await _wait_until(lambda: _are_feeds_imported(client, catalog), operation="Importing the feeds")
+    await wait_until(lambda: _are_feeds_imported(client, catalog), operation="Importing the feeds")
     for article in catalog.articles:
         if not is_in_feed(article):
             await _publish_article(client, catalog, article)
@@ -45,7 +40,7 @@ async def seed_content(client: httpx.AsyncClient, catalog: Catalog) -> None:
         *(_fill_ranking(client, MOST_READ, catalog.articles, lang=lang) for lang in LANGUAGES),
         *(_fill_ranking(client, MOST_WATCHED, catalog.videos, lang=lang) for lang in LANGUAGES),
     )
-    await _wait_until(lambda: _are_images_rendered(client), operation="Rendering the images")
+    await wait_until(lambda: _are_images_rendered(client), operation="Rendering the images")
 
 
 async def _are_feeds_imported(client: httpx.AsyncClient, catalog: Catalog) -> bool:
@@ -116,7 +111,7 @@ async def _fill_ranking(
             count >= expected_counts.get(item_id, 0) for item_id, count in counts.items()
         )
 
-    await _wait_until(are_events_counted, operation=f"Counting the {ranking.event_name}")
+    await wait_until(are_events_counted, operation=f"Counting the {ranking.event_name}")
 
 
 async def _fetch_ranked_counts(
@@ -124,14 +119,3 @@ async def _fetch_ranked_counts(
 ) -> dict[str, int]:
     response = await client.get(ranking.path, params={"lang": lang})
     return {item["id"]: item[ranking.count_field] for item in response.raise_for_status().json()}
-
-
-async def _wait_until(is_done: Callable[[], Awaitable[bool]], *, operation: str) -> None:
-    deadline = time.monotonic() + POLL_TIMEOUT_SECONDS
-    while not await is_done():
-        if time.monotonic() > deadline:
-            raise StartupError(
-                f"{operation} took more than {POLL_TIMEOUT_SECONDS} s. "
-                "See the warnings above, or run with --reset."
-            )
-        await asyncio.sleep(POLL_INTERVAL_SECONDS)

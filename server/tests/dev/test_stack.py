@@ -158,3 +158,9 @@ async def wait_for_mail(client, stand_in_url):
             if received_mail := await get_json(client, f"{stand_in_url}/_dev/mail"):
                 return received_mail
             await asyncio.sleep(0.1)
+
+
+async def test_serves_five_forecast_days_for_each_of_eight_cities(client):
+    cities = await get_json(client, "/weather")
+
+    assert [len(city["forecast"]) for city in cities] == [5] * 8
