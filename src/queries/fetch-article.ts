@@ -1,9 +1,9 @@
 import { getData } from '@/api/client';
-import { hasHttpStatus } from '@/api/errors';
 import type { Article } from '@/api/types';
 import type { Services } from '@/services/services';
 import { refreshBookmark } from '@/stores/bookmarks';
-import { addWithdrawal, removeWithdrawal } from '@/stores/withdrawals';
+
+import { trackWithdrawal } from './track-withdrawal';
 
 /** Fetches an article, and applies a correction or a withdrawal to its bookmark. Counts no read. */
 export async function fetchArticle(
@@ -11,15 +11,10 @@ export async function fetchArticle(
   articleId: string,
   signal?: AbortSignal,
 ): Promise<Article> {
-  try {
-    const article = await getData(
-      api.GET('/articles/{id}', { params: { path: { id: articleId } }, signal }),
-    );
-    removeWithdrawal('article', articleId);
-    void refreshBookmark(files, { kind: 'article', snapshot: article });
-    return article;
-  } catch (error) {
-    if (hasHttpStatus(error, 410)) await addWithdrawal(files, 'article', articleId);
-    throw error;
-  }
+  const request = getData(
+    api.GET('/articles/{id}', { params: { path: { id: articleId } }, signal }),
+  );
+  const article = await trackWithdrawal(files, 'article', articleId, request);
+  void refreshBookmark(files, { kind: 'article', snapshot: article });
+  return article;
 }

@@ -5,3 +5,6 @@ export const MEDIA_SCRIM_GRADIENTS = {
 } as const;
 
 export const SEEK_TRACK_COLOR = 'rgba(255, 255, 255, 0.45)';
+
+/** Lighter than the dark theme's page, so that a player without a picture keeps its outline. */
+export const POSTER_BACKGROUND_COLOR = '#2A2A2E';

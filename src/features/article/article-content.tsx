@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Article, ArticleListItem } from '@/api/types';
 import { Button } from '@/components/button';
+import { EditorialNotice } from '@/components/editorial-notice';
 import { Skeleton, SkeletonLine } from '@/components/skeleton';
 import { useExternalActions } from '@/components/use-external-actions';
 import { usePageWidth } from '@/components/use-page-width';
@@ -11,7 +12,6 @@ import { useAreReaderFontsSettled } from '@/theme/reader-fonts';
 
 import { ArticleHeader } from './article-header';
 import { ArticleImage } from './article-image';
-import { ArticleNotice } from './article-notice';
 import { ArticleBody } from './body/article-body';
 import { ReadingScrollView } from './reading-scroll-view';
 
@@ -47,7 +47,7 @@ export function ArticleContent({
       {imageUrl && <ArticleImage url={imageUrl} width={pageWidth} alt={article?.imageAlt} />}
       <View style={styles.text}>
         {isWithdrawn && (
-          <ArticleNotice
+          <EditorialNotice
             icon="alert-circle-outline"
             title={t('article.withdrawn.title')}
             message={t('article.withdrawn.notice')}
@@ -57,7 +57,7 @@ export function ArticleContent({
           <ArticleHeader listItem={summary} article={article} onListen={onListen} />
         )}
         {article?.correctionNote && (
-          <ArticleNotice
+          <EditorialNotice
             icon="create-outline"
             title={t('article.correction')}
             message={article.correctionNote}

@@ -5,7 +5,8 @@ import { Icon, type IconName } from '@/components/icon';
 import { radii, spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/use-theme';
 
-export function ArticleNotice({
+/** A correction or a withdrawal by the newsroom. */
+export function EditorialNotice({
   icon,
   title,
   message,
