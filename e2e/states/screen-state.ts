@@ -4,9 +4,10 @@ import { I18n } from 'i18n-js';
 import type { Language } from '@/domain/language';
 import { en } from '@/locales/en';
 import { hi } from '@/locales/hi';
-import type { Translate } from '@/locales/use-translation';
+import type { Translate, TranslationKey } from '@/locales/use-translation';
 
 import { API_URL } from '../support/environment';
+import { expect } from '../support/fixtures';
 import type { Newsroom } from '../support/newsroom';
 import type { Phone } from '../support/phone';
 
@@ -60,4 +61,13 @@ export async function waitForLayout(page: Page): Promise<void> {
 export function matchApiPath(path: string | RegExp): (url: URL) => boolean {
   return ({ origin, pathname }) =>
     origin === API_URL && (typeof path === 'string' ? pathname === path : path.test(pathname));
+}
+
+export async function pressButton({ page, t }: StateContext, key: TranslationKey): Promise<void> {
+  await page.getByRole('button', { name: t(key) }).click();
+}
+
+/** The timeout covers a stream that has to stall or fail first. */
+export async function expectText({ page, t }: StateContext, key: TranslationKey): Promise<void> {
+  await expect(page.getByText(t(key))).toBeVisible({ timeout: 30_000 });
 }
