@@ -3,7 +3,7 @@ from functools import partial
 from typing import Any, ClassVar, Literal
 
 import asyncpg
-from sqlalchemy import DateTime, MetaData, Text
+from sqlalchemy import DateTime, MetaData, Text, bindparam
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
 
@@ -14,6 +14,8 @@ QUERY_TIMEOUT_SECONDS = 30
 
 # Ids sort bytewise, so that page order does not depend on the database's locale.
 ID_TYPE = Text(collation="C")
+# The current time in a statement that is built once and executed with {"now": ...}.
+NOW_PARAMETER = bindparam("now", type_=DateTime(timezone=True))
 
 
 class Base(DeclarativeBase):

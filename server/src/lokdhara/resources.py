@@ -17,7 +17,7 @@ class Resources:
     settings: Settings
     engine: AsyncEngine
     session_factory: async_sessionmaker[AsyncSession]
-    # Autocommit sessions, which save the BEGIN and COMMIT round trips.
+    # For reads and single statements, which need no BEGIN and COMMIT round trips.
     read_session_factory: async_sessionmaker[AsyncSession]
     http_client: httpx.AsyncClient
     clock: Clock = get_system_time

@@ -1,12 +1,14 @@
 """Read and view counts. Requests append events, and one job adds them to the totals."""
 
 from datetime import UTC, datetime, timedelta
+from functools import cache
 
-from sqlalchemy import delete, func, literal, select, update
+from sqlalchemy import Insert, bindparam, delete, func, literal, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lokdhara.content.models import ContentItem, CountBucket, CountEvent, ItemCount
+from lokdhara.database import NOW_PARAMETER
 
 RECENT_PERIOD = timedelta(hours=24)
 # An event leaves the recent count up to this long before it is RECENT_PERIOD old.
@@ -18,10 +20,8 @@ async def insert_count_event(
     session: AsyncSession, *, model: type[ContentItem], item_id: str, now: datetime
 ) -> None:
     """Record one read or view, unless the item is unknown or not public."""
-    event = select(literal(model.kind), model.id, literal(now)).where(
-        model.id == item_id, model.is_public(now)
-    )
-    await session.execute(insert(CountEvent).from_select(["kind", "item_id", "occurred_at"], event))
+    connection = await session.connection()
+    await connection.execute(_build_event_insert(model), {"event_item_id": item_id, "now": now})
 
 
 async def aggregate_count_events(session: AsyncSession) -> None:
@@ -81,3 +81,11 @@ async def expire_count_buckets(session: AsyncSession, *, now: datetime) -> None:
         .where(ItemCount.kind == expired.c.kind, ItemCount.item_id == expired.c.item_id)
         .values(recent_count=ItemCount.recent_count - expired.c.event_count)
     )
+
+
+@cache
+def _build_event_insert(model: type[ContentItem]) -> Insert:
+    event = select(literal(model.kind), model.id, NOW_PARAMETER).where(
+        model.id == bindparam("event_item_id"), model.is_public(NOW_PARAMETER)
+    )
+    return insert(CountEvent).from_select(["kind", "item_id", "occurred_at"], event)

@@ -17,6 +17,7 @@ from lokdhara.content import schemas
 from lokdhara.content.cursors import Cursor, format_cursor
 from lokdhara.content.models import ContentItem, ItemCount, Withdrawal
 from lokdhara.content.schemas import ListItem
+from lokdhara.database import NOW_PARAMETER
 from lokdhara.images import IMAGE_PATH_PREFIX
 from lokdhara.schemas import ItemKind, Language, Page
 
@@ -26,8 +27,6 @@ WITHDRAWAL_LIST_PERIOD = timedelta(days=30)
 
 SchemaT = TypeVar("SchemaT", bound=ListItem)
 ItemSelect = Select[*tuple[Any, ...]]
-
-_NOW = bindparam("now", type_=DateTime(timezone=True))
 
 
 @cache
@@ -187,7 +186,7 @@ def _select_public_items(model: type[ContentItem], schema: type[ListItem]) -> It
         "view_count": total_count,
     }
     fields = [columns[name].label(name) for name in schema.model_fields]
-    return select(*fields).select_from(model).where(model.is_public(_NOW))
+    return select(*fields).select_from(model).where(model.is_public(NOW_PARAMETER))
 
 
 async def _fetch_items(

@@ -1,10 +1,11 @@
 from dataclasses import dataclass
 from datetime import datetime
 
-from sqlalchemy import DateTime, and_, bindparam, exists, or_, select
+from sqlalchemy import and_, bindparam, exists, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lokdhara.content.kinds import MODELS_BY_KIND
+from lokdhara.database import NOW_PARAMETER
 from lokdhara.images.models import Image, ImageReference, ImageRendition
 
 
@@ -21,7 +22,7 @@ _IS_USED_BY_PUBLIC_ITEM = or_(
             ImageReference.image_id == Image.id,
             ImageReference.kind == kind,
             ImageReference.item_id == model.id,
-            model.is_public(bindparam("now", type_=DateTime(timezone=True))),
+            model.is_public(NOW_PARAMETER),
         )
         for kind, model in MODELS_BY_KIND.items()
     )
