@@ -4,11 +4,11 @@ import { registerApp } from '@/register-app';
 import { createDeviceServices } from '@/services/device-services';
 
 import { getDevelopmentApiUrl } from './api-url';
-import { createDevelopmentPush } from './development-push';
+import { DevelopmentPushService } from './development-push';
 
 const hostUri = Constants.expoConfig?.hostUri;
 if (!hostUri)
   throw new Error('expoConfig.hostUri is missing; start the dev entry with npm run dev');
 
 const services = createDeviceServices(getDevelopmentApiUrl(hostUri));
-registerApp({ ...services, push: createDevelopmentPush(services.api) });
+registerApp({ ...services, push: new DevelopmentPushService(services.api) });

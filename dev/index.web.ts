@@ -5,9 +5,9 @@ import { registerApp } from '@/register-app';
 import { getDevelopmentApiUrl } from './api-url';
 import { createBrowserServices } from './browser/browser-services';
 import { readSwitch } from './browser/switches';
-import { createDevelopmentPush } from './development-push';
+import { DevelopmentPushService } from './development-push';
 
 const services = createBrowserServices(getDevelopmentApiUrl(location.host));
-const push = createDevelopmentPush(services.api);
+const push = new DevelopmentPushService(services.api);
 push.setPermission(readSwitch('notifications'));
 registerApp({ ...services, push });
