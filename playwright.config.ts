@@ -18,7 +18,7 @@ export default defineConfig({
   forbidOnly: true,
   reporter: 'list',
   projects: [
-    { name: 'tests', testIgnore: 'screenshots.spec.ts' },
+    { name: 'tests', testMatch: '*.spec.ts', testIgnore: 'screenshots.spec.ts' },
     { name: 'screenshots', testMatch: 'screenshots.spec.ts' },
   ],
   use: {

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AppState } from 'react-native';
 
 import { NOW } from './factories';
+import { resetNotificationSystem } from './fake-notification-modules';
 import { resetStores } from './resettable-zustand';
 
 jest.mock('zustand', () => jest.requireActual('./resettable-zustand'));
@@ -9,6 +10,18 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock(
+  'expo-notifications',
+  () => jest.requireActual('./fake-notification-modules').notificationsModule,
+);
+jest.mock(
+  'expo-task-manager',
+  () => jest.requireActual('./fake-notification-modules').taskManagerModule,
+);
+jest.mock(
+  'expo-background-task',
+  () => jest.requireActual('./fake-notification-modules').backgroundTaskModule,
+);
 
 // expo-router's testing library installs this mock, which lacks useReducedMotion.
 jest.mock('react-native-reanimated/mock', () => ({
@@ -30,6 +43,7 @@ beforeEach(async () => {
   jest.useFakeTimers({ now: NOW });
   AppState.currentState = 'active';
   resetStores();
+  resetNotificationSystem();
   await AsyncStorage.clear();
   // Without this, the first-launch explanation covers Read.
   await AsyncStorage.multiSet([
