@@ -82,7 +82,7 @@ def build_routes() -> FastAPI:
         # Both pages load their scripts from a third-party CDN.
         docs_url=None,
         redoc_url=None,
-        # Looking for OpenTelemetry providers on each request doubles the cost of a cache hit.
+        # Looking for OpenTelemetry providers on each request adds to the cost of a cache hit.
         telemetry={"tracing": False, "metrics": False, "logs": False},
     )
     for router in ROUTERS:

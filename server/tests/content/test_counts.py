@@ -129,6 +129,17 @@ async def test_counts_1000_reads_an_hour_per_client_address(app, client, session
     assert await get_aggregated_read_count(client, resources, article) == 1001
 
 
+async def test_backlog_is_aggregated_in_batches(client, session, resources, monkeypatch):
+    monkeypatch.setattr("lokdhara.content.counts.MAX_BATCH_SIZE", 2)
+    article = await insert_article(session)
+    for _ in range(3):
+        await client.post(f"/articles/{article.id}/reads")
+
+    counts = [await get_aggregated_read_count(client, resources, article) for _ in range(2)]
+
+    assert counts == [2, 3]
+
+
 @pytest.mark.commits
 async def test_read_waits_for_no_row_lock(client, session, resources):
     article = await insert_article(session)

@@ -13,6 +13,8 @@ from lokdhara.database import NOW_PARAMETER
 RECENT_PERIOD = timedelta(hours=24)
 # An event leaves the recent count up to this long before it is RECENT_PERIOD old.
 BUCKET_DURATION = timedelta(minutes=10)
+# Keeps the backlog after a worker outage from exceeding the query timeout.
+MAX_BATCH_SIZE = 200_000
 _BUCKET_ORIGIN = datetime(2000, 1, 1, tzinfo=UTC)
 
 
@@ -25,16 +27,13 @@ async def insert_count_event(
 
 
 async def aggregate_count_events(session: AsyncSession) -> None:
-    """Move every event into its bucket and its item's counts, in one statement."""
+    """Move the oldest events into their buckets and their items' counts, in one statement."""
+    batch = select(CountEvent.id).order_by(CountEvent.id).limit(MAX_BATCH_SIZE).subquery()
+    starts_at = func.date_bin(BUCKET_DURATION, CountEvent.occurred_at, _BUCKET_ORIGIN)
     events = (
         delete(CountEvent)
-        .returning(
-            func.date_bin(BUCKET_DURATION, CountEvent.occurred_at, _BUCKET_ORIGIN).label(
-                "starts_at"
-            ),
-            CountEvent.kind,
-            CountEvent.item_id,
-        )
+        .where(CountEvent.id <= select(func.max(batch.c.id)).scalar_subquery())
+        .returning(starts_at.label("starts_at"), CountEvent.kind, CountEvent.item_id)
         .cte("events")
     )
     bucket_key = (events.c.starts_at, events.c.kind, events.c.item_id)
