@@ -9,6 +9,8 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/dev/testing/setup.ts'],
   testTimeout: 120_000,
   clearMocks: true,
+  // react-native-render-html warns about every render in the first 60 ms of performance.now().
+  fakeTimers: { doNotFake: ['performance'] },
   transform: {
     ...preset.transform,
     // Components are tested as they ship: compiled by React Compiler.
