@@ -25,6 +25,7 @@ const RENDER_WINDOW = { initialNumToRender: 3, windowSize: 2 };
 
 export function MostWatchedRow({ items, isPending }: Ranking<VideoListItem>) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { width } = useCardSize();
 
   if (!isPending && items.length === 0) return null;
@@ -47,6 +48,7 @@ export function MostWatchedRow({ items, isPending }: Ranking<VideoListItem>) {
           {...RENDER_WINDOW}
         />
       )}
+      <View style={[styles.divider, { backgroundColor: colors.border }]} />
     </View>
   );
 }
@@ -110,7 +112,12 @@ function useCardSize(): { width: number; titleHeight: number } {
 }
 
 const styles = StyleSheet.create({
-  section: { gap: spacing.sm, paddingTop: spacing.md, paddingBottom: spacing.xs },
+  section: { gap: spacing.sm, paddingTop: spacing.md },
+  divider: {
+    height: StyleSheet.hairlineWidth,
+    marginHorizontal: PAGE_MARGIN,
+    marginTop: spacing.xs,
+  },
   heading: { paddingHorizontal: PAGE_MARGIN },
   cards: { paddingLeft: PAGE_MARGIN, paddingRight: PAGE_MARGIN - CARD_GAP },
   card: { gap: 6, marginRight: CARD_GAP },

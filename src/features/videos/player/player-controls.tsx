@@ -17,6 +17,10 @@ import { useControlsVisibility } from './use-controls-visibility';
 import type { VideoPlayback } from './use-video-playback';
 
 const FADE_DURATION_MS = 150;
+
+/** Every seek and every resume buffers for a moment, which must not flash the badge. */
+const BUFFERING_BADGE_DELAY_MS = 300;
+
 const TOGGLE_ICONS = { play: 'play', pause: 'pause', replay: 'refresh' } as const;
 
 /** The controls over a loaded video. They hide during playback, and a tap brings them back. */
@@ -121,12 +125,15 @@ function BufferingBadge() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
-    <View style={[styles.badge, { backgroundColor: colors.mediaOverlay }]}>
+    <Animated.View
+      entering={FadeIn.delay(BUFFERING_BADGE_DELAY_MS)}
+      style={[styles.badge, { backgroundColor: colors.mediaOverlay }]}
+    >
       <ActivityIndicator aria-hidden color={colors.accent} />
       <AppText variant="captionStrong" color="onMedia" maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}>
         {t('videos.player.buffering')}
       </AppText>
-    </View>
+    </Animated.View>
   );
 }
 
