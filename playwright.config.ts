@@ -20,6 +20,7 @@ export default defineConfig({
   projects: [
     { name: 'tests', testMatch: '*.spec.ts', testIgnore: 'screenshots.spec.ts' },
     { name: 'screenshots', testMatch: 'screenshots.spec.ts' },
+    { name: 'benchmark', testDir: 'benchmarks', testMatch: '*.benchmark.ts', timeout: 600_000 },
   ],
   use: {
     baseURL: APP_URL,

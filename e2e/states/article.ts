@@ -3,17 +3,15 @@ import type { TranslationKey } from '@/locales/use-translation';
 
 import { expect } from '../support/fixtures';
 import { getArticleCards } from '../support/lists';
-import { matchApiPath, type ScreenState, type StateContext } from './screen-state';
+import {
+  expectText,
+  matchApiPath,
+  pressButton,
+  type ScreenState,
+  type StateContext,
+} from './screen-state';
 
 const isArticleUrl = matchApiPath(/^\/articles\/[\w-]+$/);
-
-async function pressButton({ page, t }: StateContext, labelKey: TranslationKey): Promise<void> {
-  await page.getByRole('button', { name: t(labelKey), exact: true }).click();
-}
-
-async function expectText({ page, t }: StateContext, key: TranslationKey): Promise<void> {
-  await expect(page.getByText(t(key), { exact: true }).first()).toBeVisible();
-}
 
 async function openLeadArticle({ page, launchApp }: StateContext, options = {}): Promise<void> {
   await launchApp('/', options);
@@ -70,7 +68,7 @@ function createStatusState(name: string, status: number, titleKey: TranslationKe
     name,
     async show(context) {
       await context.page.route(isArticleUrl, (route) => route.fulfill({ status }));
-      await openLeadArticle(context);
+      await context.launchApp('/article/linked-story');
       await expectText(context, titleKey);
     },
   };

@@ -20,6 +20,7 @@ export function createHtmlStyles(
   const caption: MixedStyleDeclaration = {
     ...small,
     color: colors.textSecondary,
+    fontStyle: 'normal',
     textAlign: 'left',
   };
   const list = { ...blockMargins, paddingLeft: body.fontSize * 1.5 };
