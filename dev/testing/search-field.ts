@@ -1,6 +1,6 @@
-import { DEBOUNCE_MS } from '@/features/search/search-screen';
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { DEBOUNCE_MS } from '@/features/search/search-screen';
 
 import { advanceTime } from './render-app';
 

@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { type ApiClient, getData } from '@/api/client';
 import type { ArticleListItem, Page, VideoListItem } from '@/api/types';
 import { ArticleCard, ArticleListSkeleton } from '@/components/article-card';
 import { openArticle } from '@/components/open-article';
+import { openVideo } from '@/components/open-video';
 import { VideoListSkeleton, VideoRow } from '@/components/video-row';
 import type { Language } from '@/domain/language';
 import type { ItemKind } from '@/domain/retention';
@@ -31,7 +31,7 @@ export type SearchScope<Item> = {
   readSavedDocuments: (files: FileService, lang: Language) => Promise<SearchDocument<Item>[]>;
   renderRow: (item: Item, props: { detail: string; onPress: () => void }) => ReactElement;
   skeleton: ReactElement;
-  openItem: (itemId: string, sequence: ResultSequence<Item>) => void;
+  openItem: (item: Item, sequence: ResultSequence<Item>) => void;
 };
 
 export const ARTICLE_SCOPE: SearchScope<ArticleListItem> = {
@@ -41,7 +41,7 @@ export const ARTICLE_SCOPE: SearchScope<ArticleListItem> = {
   readSavedDocuments: readArticleDocuments,
   renderRow: (article, props) => <ArticleCard article={article} {...props} />,
   skeleton: <ArticleListSkeleton />,
-  openItem: openArticle,
+  openItem: (article, sequence) => openArticle(article.id, sequence),
 };
 
 export const VIDEO_SCOPE: SearchScope<VideoListItem> = {
@@ -51,5 +51,5 @@ export const VIDEO_SCOPE: SearchScope<VideoListItem> = {
   readSavedDocuments: readVideoDocuments,
   renderRow: (video, props) => <VideoRow video={video} {...props} />,
   skeleton: <VideoListSkeleton />,
-  openItem: (id) => router.navigate({ pathname: '/video/[id]', params: { id } }),
+  openItem: openVideo,
 };

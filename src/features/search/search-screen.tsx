@@ -42,7 +42,7 @@ export function SearchScreen<Item extends SearchItem>({ scope }: { scope: Search
 
   function openResult(item: Item) {
     submitQuery(query);
-    scope.openItem(item.id, results.sequence);
+    scope.openItem(item, results.sequence);
   }
 
   return (
