@@ -20,9 +20,8 @@ export class FakeFiles implements FileService {
   }
 
   async writeText(path: string, text: string): Promise<void> {
-    // As on a phone, a failed write leaves the file truncated.
-    this.contentByPath.set(path, this.isDiskFull ? '' : text);
     if (this.isDiskFull) throw new Error(`No space left to write ${path}`);
+    this.contentByPath.set(path, text);
   }
 
   async copyFile(sourceUri: string, path: string): Promise<void> {

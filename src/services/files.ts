@@ -2,7 +2,10 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 /**
  * Files in the app's document directory. Every `path` is relative to it, because its absolute
- * location changes with an iOS app update. Writes are not atomic.
+ * location changes with an iOS app update.
+ *
+ * A write that fails leaves the previous content. Replacing a file is not atomic: it is deleted
+ * before the new one is moved in, so a kill between the two leaves no file at `path`.
  */
 export type FileService = {
   /** Returns the file's current absolute URI, or null if it does not exist. */
@@ -29,17 +32,10 @@ export const deviceFiles: FileService = {
     return file.exists ? file.size : 0;
   },
   readText: async (path) => getFile(path).text(),
-  writeText: async (path, text) => prepareFile(path).write(text),
-  async copyFile(sourceUri, path) {
-    // A copy that is interrupted must not leave a truncated file at `path`.
-    const partialFile = prepareFile(`${path}.partial`);
-    await new File(sourceUri).copy(partialFile, { overwrite: true });
-    await partialFile.move(getFile(path), { overwrite: true });
-  },
-  async deleteFile(path) {
-    const file = getFile(path);
-    if (file.exists) file.delete();
-  },
+  writeText: (path, text) => replaceFile(path, async (file) => file.write(text)),
+  copyFile: (sourceUri, path) =>
+    replaceFile(path, (file) => new File(sourceUri).copy(file, { overwrite: true })),
+  deleteFile,
   async listFiles(directoryPath) {
     const directory = new Directory(Paths.document, directoryPath);
     return directory.exists ? directory.list().map(({ name }) => `${directoryPath}/${name}`) : [];
@@ -50,8 +46,21 @@ function getFile(path: string): File {
   return new File(Paths.document, path);
 }
 
-function prepareFile(path: string): File {
+async function deleteFile(path: string): Promise<void> {
   const file = getFile(path);
-  file.parentDirectory.create({ idempotent: true, intermediates: true });
-  return file;
+  if (file.exists) file.delete();
+}
+
+/** File.write truncates its target first, so `write` gets a temporary file that is then moved. */
+async function replaceFile(path: string, write: (file: File) => Promise<void>): Promise<void> {
+  const partialPath = `${path}.partial`;
+  const partialFile = getFile(partialPath);
+  partialFile.parentDirectory.create({ idempotent: true, intermediates: true });
+  try {
+    await write(partialFile);
+    await partialFile.move(getFile(path), { overwrite: true });
+  } catch (error) {
+    await deleteFile(partialPath);
+    throw error;
+  }
 }

@@ -27,11 +27,11 @@ export function createDeviceNetwork(): NetworkService {
 
   return {
     async getState() {
-      const [state, netInfo] = await Promise.all([getNetworkStateAsync(), NetInfo.fetch()]);
+      const state = await getNetworkStateAsync();
       return {
         isConnected: state.isConnected ?? true,
         type: CONNECTION_TYPES[state.type ?? NetworkStateType.UNKNOWN] ?? 'other',
-        is2g: netInfo.type === 'cellular' && netInfo.details.cellularGeneration === '2g',
+        is2g: state.type === NetworkStateType.CELLULAR && (await isCellular2g()),
       };
     },
     addChangeListener(listener) {
@@ -43,4 +43,10 @@ export function createDeviceNetwork(): NetworkService {
       };
     },
   };
+}
+
+async function isCellular2g(): Promise<boolean> {
+  // Without an interface name, fetch returns the state of the last event, which can be stale.
+  const state = await NetInfo.fetch('cellular');
+  return state.type === 'cellular' && state.details.cellularGeneration === '2g';
 }

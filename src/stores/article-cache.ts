@@ -53,7 +53,7 @@ export async function cacheArticle(services: StorageServices, article: Article):
   const isSaved = await enqueueWrite(async () => {
     const path = getArticlePath(article.id);
     const text = JSON.stringify(v.parse(fileSchema, { version: FILE_VERSION, article }));
-    // Writes are not atomic, so a file is rewritten only when the article has changed.
+    // An unchanged article is not rewritten, so reopening it works on a full disk.
     if (text !== (await files.readText(path).catch(() => null))) await files.writeText(path, text);
 
     const now = getServerNow();

@@ -17,7 +17,7 @@ import {
 } from './bookmark-files';
 import { getServerNow } from './clock';
 import { createPersistedStore } from './persisted-store';
-import { enqueueWrite, readJsonFile } from './stored-files';
+import { enqueueWrite, parseJson, readJsonFile } from './stored-files';
 import { type StorageServices, storeLoadedImages } from './stored-images';
 
 export type BookmarkContent =
@@ -41,7 +41,7 @@ export const useRemovedBookmarks = create<{ bookmarks: Bookmark[] }>(() => ({ bo
 export function findBookmark(
   kind: ItemKind,
   itemId: string,
-  { bookmarks } = useBookmarks.getState(),
+  { bookmarks }: { bookmarks: Bookmark[] } = useBookmarks.getState(),
 ): Bookmark | undefined {
   return bookmarks.find((bookmark) => bookmark.kind === kind && bookmark.itemId === itemId);
 }
@@ -84,7 +84,8 @@ export function refreshBookmark(files: FileService, content: BookmarkContent): P
     if (!bookmark) return true;
     const storedFile = await readBookmarkFile(files, bookmark.kind, bookmark.itemId);
     const file = createFile(bookmark, content);
-    return JSON.stringify(file) === JSON.stringify(storedFile) || writeBookmark(files, file);
+    const isCurrent = !bookmark.isWithdrawn && JSON.stringify(file) === JSON.stringify(storedFile);
+    return isCurrent || writeBookmark(files, file);
   });
 }
 
@@ -95,35 +96,49 @@ export function markBookmarkWithdrawn(
   itemId: string,
 ): Promise<boolean> {
   return enqueueWrite(async () => {
+    const bookmark = findBookmark(kind, itemId);
+    if (!bookmark || bookmark.isWithdrawn) return true;
     const file = await readBookmarkFile(files, kind, itemId);
-    return !file || file.isWithdrawn || writeBookmark(files, { ...file, isWithdrawn: true });
+    if (file) return writeBookmark(files, { ...file, isWithdrawn: true });
+    return saveIndex([{ ...bookmark, isWithdrawn: true }, ...listOtherBookmarks(bookmark)]);
   });
 }
 
-export function removeBookmark(bookmark: Bookmark): Promise<boolean> {
-  useRemovedBookmarks.setState(({ bookmarks }) => ({ bookmarks: [...bookmarks, bookmark] }));
-  return enqueueWrite(() => saveIndex(listOtherBookmarks(bookmark)));
+export function removeBookmark({ kind, itemId }: Bookmark): Promise<boolean> {
+  return enqueueWrite(async () => {
+    // A write queued earlier may have replaced the file that the caller's entry names.
+    const bookmark = findBookmark(kind, itemId);
+    if (!bookmark) return true;
+    useRemovedBookmarks.setState(({ bookmarks }) => ({ bookmarks: [bookmark, ...bookmarks] }));
+    return saveIndex(listOtherBookmarks(bookmark));
+  });
 }
 
-/** Undoes removeBookmark. */
-export function restoreBookmark(bookmark: Bookmark): Promise<boolean> {
-  return enqueueWrite(() => saveIndex([bookmark, ...listOtherBookmarks(bookmark)]));
+/** Undoes removeBookmark, unless the item has been bookmarked again. */
+export function restoreBookmark({ kind, itemId }: Bookmark): Promise<boolean> {
+  return enqueueWrite(async () => {
+    const bookmark = findBookmark(kind, itemId, useRemovedBookmarks.getState());
+    if (!bookmark || findBookmark(kind, itemId)) return true;
+    return saveIndex([bookmark, ...listOtherBookmarks(bookmark)]);
+  });
 }
 
-/** Rebuilds the index from the bookmark files unless it is complete. */
+/** Adds the bookmark files that the index lacks, unless it is complete. */
 export function recoverBookmarks(files: FileService): Promise<boolean> {
   return enqueueWrite(async () => {
     if (useBookmarks.getState().isComplete) return true;
-    const bookmarksByItem = new Map<string, Bookmark>();
+    const bookmarks = [...useBookmarks.getState().bookmarks];
+    let isComplete = true;
     for (const path of await files.listFiles(BOOKMARK_DIRECTORY)) {
-      const file = await readJsonFile(files, path, bookmarkFileSchema);
-      if (file)
-        bookmarksByItem.set(`${file.kind}/${file.snapshot.id}`, createIndexEntry(file, path));
+      const text = await files.readText(path).catch(() => null);
+      // A read error can be transient. An incomplete index keeps the file for the next launch.
+      if (text === null) isComplete = false;
+      const file = parseJson(text ?? '', bookmarkFileSchema);
+      if (file && !findBookmark(file.kind, file.snapshot.id, { bookmarks })) {
+        bookmarks.push(createIndexEntry(file, path));
+      }
     }
-    return useBookmarks.saveState({
-      bookmarks: sortNewestFirst([...bookmarksByItem.values()]),
-      isComplete: true,
-    });
+    return useBookmarks.saveState({ bookmarks: sortNewestFirst(bookmarks), isComplete });
   });
 }
 

@@ -11,6 +11,8 @@ export type PersistedStore<State> = UseBoundStore<StoreApi<State>> & {
    * reader and resolves to false; the update stays in memory.
    */
   saveState: (update: Partial<State> | ((state: State) => Partial<State>)) => Promise<boolean>;
+  /** False if the stored value could not be read. The store then refuses to overwrite it. */
+  isLoaded: () => boolean;
 };
 
 type PersistedStoreOptions<State> = {
@@ -25,16 +27,16 @@ type PersistedStoreOptions<State> = {
 
 const KEY_PREFIX = 'lokdhara:';
 
-/** Stored values by key, read once at launch, so that a store created later hydrates at once. */
-const useLaunchValues = create<{ valuesByKey: Map<string, string | null> | null }>(() => ({
-  valuesByKey: null,
-}));
+type LaunchValues = { valuesByKey: Map<string, string | null> | null; unreadableKeys: string[] };
+
+/** Stored values, read once at launch, so that a store created later hydrates at once. */
+const useLaunchValues = create<LaunchValues>(() => ({ valuesByKey: null, unreadableKeys: [] }));
 
 const storage: StateStorage = {
   getItem: (key) => useLaunchValues.getState().valuesByKey?.get(key) ?? null,
   async setItem(key, value) {
-    if (!useLaunchValues.getState().valuesByKey) {
-      throw new Error(`Refusing to overwrite ${key}: loadPersistedStores has not succeeded`);
+    if (!isKeyLoaded(key)) {
+      throw new Error(`Refusing to overwrite ${key}: loadPersistedStores has not read it`);
     }
     await AsyncStorage.setItem(key, value);
   },
@@ -45,9 +47,25 @@ const storage: StateStorage = {
 export async function loadPersistedStores(): Promise<void> {
   if (useLaunchValues.getState().valuesByKey) return;
   const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
-  const valuesByKey = new Map(await AsyncStorage.multiGet(keys));
+  const valuesByKey = new Map<string, string | null>();
+  const unreadableKeys: string[] = [];
+  // multiGet rejects for all keys if one value is unreadable, as one over 2 MB is on Android.
+  await Promise.all(
+    keys.map((key) =>
+      AsyncStorage.getItem(key).then(
+        (value) => valuesByKey.set(key, value),
+        () => unreadableKeys.push(key),
+      ),
+    ),
+  );
   // A concurrent call may have finished first, and the stores may have changed since.
-  if (!useLaunchValues.getState().valuesByKey) useLaunchValues.setState({ valuesByKey });
+  if (useLaunchValues.getState().valuesByKey) return;
+  useLaunchValues.setState({ valuesByKey, unreadableKeys });
+}
+
+function isKeyLoaded(key: string): boolean {
+  const { valuesByKey, unreadableKeys } = useLaunchValues.getState();
+  return valuesByKey !== null && !unreadableKeys.includes(key);
 }
 
 export function createPersistedStore<State extends object>({
@@ -80,5 +98,5 @@ export function createPersistedStore<State extends object>({
       return false;
     }
   };
-  return Object.assign(store, { saveState });
+  return Object.assign(store, { saveState, isLoaded: () => isKeyLoaded(KEY_PREFIX + name) });
 }

@@ -26,6 +26,9 @@ export async function clearArticleCache(files: FileService): Promise<boolean> {
 /** Deletes the article, bookmark and image files that no index entry refers to. */
 export function deleteUnusedFiles(files: FileService): Promise<boolean> {
   return enqueueWrite(async () => {
+    // An index that could not be read refers to files that the next launch may need.
+    if (!useArticleCache.isLoaded() || !useBookmarks.isLoaded()) return true;
+
     const { entries } = useArticleCache.getState();
     const { bookmarks, isComplete } = useBookmarks.getState();
     await deleteFilesExcept(

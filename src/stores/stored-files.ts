@@ -31,8 +31,17 @@ export async function readJsonFile<Value>(
   path: string,
   schema: v.GenericSchema<unknown, Value>,
 ): Promise<Value | null> {
+  const text = await files.readText(path).catch(() => null);
+  return text === null ? null : parseJson(text, schema);
+}
+
+/** Returns null if `text` is not JSON or does not match `schema`. */
+export function parseJson<Value>(
+  text: string,
+  schema: v.GenericSchema<unknown, Value>,
+): Value | null {
   try {
-    return v.parse(schema, JSON.parse(await files.readText(path)));
+    return v.parse(schema, JSON.parse(text));
   } catch {
     return null;
   }
