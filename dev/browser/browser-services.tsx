@@ -9,10 +9,12 @@ import type { Services } from '@/services/services';
 import { browserFiles } from './browser-files';
 import { createBrowserImageCache } from './browser-image-cache';
 import { BrowserPager } from './browser-pager';
+import { handleMouseDrags } from './mouse-drags';
 import { handlePlayRejections } from './play-rejections';
 import { readSwitch } from './switches';
 
 export function createBrowserServices(apiUrl: string): Omit<Services, 'push'> {
+  handleMouseDrags();
   handlePlayRejections();
   return {
     api: createApiClient(apiUrl),
