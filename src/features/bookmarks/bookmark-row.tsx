@@ -10,6 +10,7 @@ import { useBookmarks } from '@/stores/bookmarks';
 import { useNow } from '@/stores/clock';
 
 import { SwipeToRemove } from './swipe-to-remove';
+import { WithdrawnBadge } from './withdrawn-badge';
 
 export function BookmarkRow({ bookmark }: { bookmark: Bookmark }) {
   const { t, lang } = useTranslation();
@@ -18,13 +19,12 @@ export function BookmarkRow({ bookmark }: { bookmark: Bookmark }) {
 
   const handleRemove = () => removeWithUndo(bookmark);
   const cardProps = {
-    detail: bookmark.isWithdrawn
-      ? t('bookmarks.withdrawn')
-      : formatDate(bookmark.item.publishedAt, lang, now),
+    detail: formatDate(bookmark.item.publishedAt, lang, now),
     actions: [{ name: 'remove', label: t('common.bookmark.remove'), onPress: handleRemove }],
   };
   return (
     <SwipeToRemove onRemove={handleRemove}>
+      {bookmark.isWithdrawn && <WithdrawnBadge />}
       {bookmark.kind === 'article' ? (
         <ArticleCard
           article={bookmark.item}
