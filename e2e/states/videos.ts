@@ -9,6 +9,7 @@ import {
   pressButton,
   type ScreenState,
   type StateContext,
+  waitForLayout,
 } from './screen-state';
 
 type LaunchOptions = Parameters<StateContext['launchApp']>[1];
@@ -103,7 +104,8 @@ const listStates: ScreenState[] = [
     name: 'play-offline',
     async show(context) {
       await showList(context);
-      await context.page.waitForLoadState('networkidle');
+      await expect(context.page.locator('img').first()).toBeVisible();
+      await waitForLayout(context.page);
       await context.phone.setNetwork('offline');
       await expect(context.page.getByRole('status')).toBeVisible();
     },
