@@ -77,7 +77,7 @@ export const searchStates: ScreenState[] = [
       for (const index of [0, 1]) {
         await getArticleCards(page).nth(index).click();
         await expect(page.getByRole('button', { name: t('common.share') })).toBeEnabled();
-        await page.goBack();
+        await page.getByRole('button', { name: t('common.back'), exact: true }).click();
       }
       await phone.setNetwork('offline');
       await expect(page.getByText(t('search.savedEnd'), { exact: true })).toBeVisible();
