@@ -80,6 +80,15 @@ it('shows the offline state instead of an error while disconnected', async () =>
   expect(screen.getByText('Resumes when you’re back online')).toBeOnTheScreen();
 });
 
+it('does not cover video that plays from its buffer while disconnected', async () => {
+  const { services, video } = await startVideo();
+  await services.network.setConnection('offline');
+
+  await emitStates(video, ['playing']);
+
+  expect(screen.queryByText('Resumes when you’re back online')).not.toBeOnTheScreen();
+});
+
 it.each([
   ['Pause is pressed', () => pressControl('Pause live TV')],
   ['another tab opens', () => pressControl('Read', 'tab')],

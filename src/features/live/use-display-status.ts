@@ -1,10 +1,11 @@
-import { isLiveStreamActive, type LiveStreamStatus } from '@/domain/live-stream';
+import type { LiveStreamStatus } from '@/domain/live-stream';
 import { useConnection } from '@/stores/connection';
 
 export type DisplayStatus = LiveStreamStatus | 'offline';
 
-/** Returns `offline` for an active stream without a connection, and otherwise `status`. */
+/** Returns `offline` for a stream that waits for data without a connection, else `status`. */
 export function useDisplayStatus(status: LiveStreamStatus): DisplayStatus {
   const isConnected = useConnection((connection) => connection.isConnected);
-  return isLiveStreamActive(status) && !isConnected ? 'offline' : status;
+  const isWaiting = status === 'loading' || status === 'buffering';
+  return isWaiting && !isConnected ? 'offline' : status;
 }

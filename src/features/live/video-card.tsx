@@ -29,7 +29,7 @@ export function VideoCard({ stream, radioStream }: VideoCardProps) {
   const minHeight = usePageWidth().contentWidth / IMAGE_ASPECT_RATIO;
 
   return (
-    <View style={[styles.card, { backgroundColor: colors.surface }]}>
+    <View style={[styles.card, { backgroundColor: colors.surface, borderColor: colors.surface }]}>
       <View style={{ minHeight, backgroundColor: colors.mediaBackground }}>
         <VideoPlayer ref={playerRef} onStatusChange={handleStatusChange} />
         <VideoOverlay status={displayStatus} onStart={() => videoController.startStream(stream)} />
@@ -65,7 +65,8 @@ export function VideoCard({ stream, radioStream }: VideoCardProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { overflow: 'hidden', borderRadius: radii.card },
+  // The border outlines a black picture on the dark theme's black page.
+  card: { overflow: 'hidden', borderWidth: 1, borderRadius: radii.card },
   footer: {
     flexDirection: 'row',
     alignItems: 'center',
