@@ -24,7 +24,7 @@ class ConditionCode(StrEnum):
     UNKNOWN = "unknown"
 
 
-# The first match wins, so the order is by descending severity. Hindi terms have no nukta.
+# The first match wins: severe before mild, specific before general. Hindi terms have no nukta.
 _PATTERNS_BY_CODE = {
     ConditionCode.CYCLONE: r"\bcyclone|\bcyclonic storm|चक्रवात",
     ConditionCode.HAIL: r"\bhail|ओले|ओलावृष्टि",

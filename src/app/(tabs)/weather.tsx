@@ -1,0 +1,5 @@
+import { WeatherScreen } from '@/features/weather/weather-screen';
+
+export default function WeatherRoute() {
+  return <WeatherScreen />;
+}
