@@ -80,3 +80,12 @@ it('ends the withdrawal of an article that is published again', async () => {
   expect(useWithdrawals.getState().article).toEqual([]);
   expect(findBookmark('article', 'a1').isWithdrawn).toBe(false);
 });
+
+it('keeps the ids of withdrawn social posts after a restart', async () => {
+  const { files } = await createStorageServices();
+  await replaceWithdrawals(files, [WITHDRAWAL, { kind: 'social', id: 'p1' }]);
+
+  await restartStores(files);
+
+  expect(useWithdrawals.getState().social).toEqual(['p1']);
+});

@@ -8,17 +8,21 @@ import { removeCachedArticles } from './article-cache';
 import { markBookmarkWithdrawn } from './bookmarks';
 import { createPersistedStore } from './persisted-store';
 
+type WithdrawalKind = Withdrawal['kind'];
+
+const idsSchema = v.array(v.string());
+
 /** The ids of the items that the newsroom has withdrawn, by kind. Lists leave them out. */
-export const useWithdrawals = createPersistedStore<Record<ItemKind, string[]>>({
+export const useWithdrawals = createPersistedStore<Record<WithdrawalKind, string[]>>({
   name: 'withdrawals',
   version: 1,
-  schema: v.object({ article: v.array(v.string()), video: v.array(v.string()) }),
-  initialState: { article: [], video: [] },
+  schema: v.object({ article: idsSchema, video: idsSchema, social: idsSchema }),
+  initialState: { article: [], video: [], social: [] },
 });
 
 /** Returns `items` without those that the newsroom has withdrawn. */
 export function useUnwithdrawnItems<Item extends { id: string }>(
-  kind: ItemKind,
+  kind: WithdrawalKind,
   items: Item[],
 ): Item[] {
   const withdrawnIds = useWithdrawals((state) => state[kind]);
@@ -30,7 +34,7 @@ export async function replaceWithdrawals(
   files: FileService,
   withdrawals: Withdrawal[],
 ): Promise<void> {
-  for (const kind of ['article', 'video'] as const) {
+  for (const kind of ['article', 'video', 'social'] as const) {
     const itemIds = withdrawals
       .filter((withdrawal) => withdrawal.kind === kind)
       .map(({ id }) => id);
@@ -56,11 +60,12 @@ export function removeWithdrawal(kind: ItemKind, itemId: string): void {
 
 async function applyWithdrawnIds(
   files: FileService,
-  kind: ItemKind,
+  kind: WithdrawalKind,
   itemIds: string[],
 ): Promise<void> {
   const hasChanged = itemIds.join() !== useWithdrawals.getState()[kind].join();
   if (hasChanged) await useWithdrawals.saveState({ [kind]: itemIds });
+  if (kind === 'social') return;
   if (kind === 'article') await removeCachedArticles(files, itemIds);
   await Promise.all(itemIds.map((itemId) => markBookmarkWithdrawn(files, kind, itemId)));
 }
