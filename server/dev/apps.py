@@ -3,6 +3,7 @@
 import asyncio
 
 from fastapi import FastAPI, HTTPException, status
+from starlette.types import ASGIApp
 
 from dev.content.catalog import Catalog
 from dev.content.system import create_content_router
@@ -14,7 +15,7 @@ from dev.weather_source import create_weather_router
 from lokdhara.clock import Clock
 
 
-def wrap_api(production_app: FastAPI, *, ready_event: asyncio.Event) -> FastAPI:
+def wrap_api(production_app: ASGIApp, *, ready_event: asyncio.Event) -> FastAPI:
     """Put fault switches, CORS and GET /_dev/ready in front of the unchanged `production_app`."""
     app = _create_base_app()
 

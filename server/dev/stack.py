@@ -9,7 +9,7 @@ from pathlib import Path
 from tempfile import TemporaryDirectory
 
 import httpx
-from fastapi import FastAPI
+from starlette.types import ASGIApp
 
 from dev.apps import create_stand_in_app, wrap_api
 from dev.content.catalog import Catalog
@@ -96,7 +96,7 @@ async def _run_jobs(resources: Resources) -> AsyncIterator[None]:
         await asyncio.wait([jobs_task])
 
 
-def _create_api_client(production_app: FastAPI, settings: Settings) -> httpx.AsyncClient:
+def _create_api_client(production_app: ASGIApp, settings: Settings) -> httpx.AsyncClient:
     """Create a client that calls the app directly, so that no fault switch affects it."""
     return httpx.AsyncClient(
         transport=httpx.ASGITransport(production_app),

@@ -93,7 +93,7 @@ def resources(settings, engine, session_factory, http_client, clock):
         settings=settings,
         engine=engine,
         session_factory=session_factory,
-        read_session_factory=session_factory,
+        autocommit_session_factory=session_factory,
         http_client=http_client,
         clock=clock,
     )

@@ -38,7 +38,7 @@ async def open_session(request: Request) -> AsyncIterator[AsyncSession]:
 
 async def open_read_session(request: Request) -> AsyncIterator[AsyncSession]:
     """Open a session without a transaction, for GET routes."""
-    async with (await get_resources(request)).read_session_factory() as session:
+    async with (await get_resources(request)).autocommit_session_factory() as session:
         yield session
 
 

@@ -5,6 +5,7 @@ from importlib.metadata import version
 
 from fastapi import FastAPI
 from pydantic.alias_generators import to_camel
+from starlette.types import ASGIApp
 
 from lokdhara.alerts.router import publish_router as alerts_publish_router
 from lokdhara.alerts.router import router as alerts_router
@@ -46,7 +47,7 @@ ROUTERS = [
 ]
 
 
-def create_app() -> FastAPI:
+def create_app() -> ASGIApp:
     """Create the API from the environment: `uvicorn lokdhara.main:create_app --factory`."""
     configure_logging()
     settings = load_settings()
@@ -58,15 +59,13 @@ def create_app() -> FastAPI:
     return app
 
 
-def build_app(resources: Resources) -> FastAPI:
+def build_app(resources: Resources) -> ASGIApp:
     """Build the API on `resources`, which it closes at shutdown."""
     app = build_routes()
     app.state.resources = resources
     app.add_middleware(BodyLimitMiddleware)
-    app.add_middleware(
-        ResponseCacheMiddleware, ttl_seconds=resources.settings.response_cache_seconds
-    )
-    return app
+    # Outermost, so that a cache hit skips FastAPI's own middleware.
+    return ResponseCacheMiddleware(app, ttl_seconds=resources.settings.response_cache_seconds)
 
 
 def build_routes() -> FastAPI:
@@ -82,8 +81,6 @@ def build_routes() -> FastAPI:
         # Both pages load their scripts from a third-party CDN.
         docs_url=None,
         redoc_url=None,
-        # Looking for OpenTelemetry providers on each request adds to the cost of a cache hit.
-        telemetry={"tracing": False, "metrics": False, "logs": False},
     )
     for router in ROUTERS:
         app.include_router(router)

@@ -18,7 +18,7 @@ class Resources:
     engine: AsyncEngine
     session_factory: async_sessionmaker[AsyncSession]
     # For reads and single statements, which need no BEGIN and COMMIT round trips.
-    read_session_factory: async_sessionmaker[AsyncSession]
+    autocommit_session_factory: async_sessionmaker[AsyncSession]
     http_client: httpx.AsyncClient
     clock: Clock = get_system_time
     rate_limiter: RateLimiter = field(default_factory=RateLimiter)
@@ -38,6 +38,6 @@ def create_resources(settings: Settings) -> Resources:
         settings=settings,
         engine=engine,
         session_factory=async_sessionmaker(engine, expire_on_commit=False),
-        read_session_factory=async_sessionmaker(autocommit_engine, autoflush=False),
+        autocommit_session_factory=async_sessionmaker(autocommit_engine, autoflush=False),
         http_client=create_http_client(),
     )

@@ -39,5 +39,5 @@ async def record_count_event(
     now = resources.clock()
     key = f"{client_address} {model.kind} {item_id}"
     if resources.rate_limiter.try_acquire(COUNT_LIMIT, key=key, now=now):
-        async with resources.read_session_factory.begin() as session:
+        async with resources.autocommit_session_factory.begin() as session:
             await insert_count_event(session, model=model, item_id=item_id, now=now)

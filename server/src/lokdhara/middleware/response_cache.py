@@ -7,7 +7,7 @@ from collections.abc import Callable
 from dataclasses import dataclass
 from http import HTTPStatus
 
-from cachetools import LRUCache
+from cachetools import FIFOCache
 from starlette.datastructures import MutableHeaders
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
@@ -57,7 +57,7 @@ class ResponseCacheMiddleware:
         self._app = app
         self._ttl_seconds = ttl_seconds
         self._timer = timer
-        self._entries = LRUCache[_CacheKey, _Entry](max_bytes, getsizeof=lambda entry: entry.size)
+        self._entries = FIFOCache[_CacheKey, _Entry](max_bytes, getsizeof=lambda entry: entry.size)
         self._pending_tasks: dict[_CacheKey, asyncio.Task[_Entry]] = {}
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:

@@ -25,6 +25,7 @@ from lokdhara.content.cursors import Cursor
 from lokdhara.content.models import ContentItem
 from lokdhara.content.queries import PAGE_SIZE, ItemSelect, SchemaT, fetch_page, select_page
 from lokdhara.content.schemas import ListItem
+from lokdhara.database import NOW_PARAMETER
 from lokdhara.schemas import Language, Page
 from lokdhara.search.models import VocabularyWord
 from lokdhara.search.terms import build_exact_query
@@ -35,7 +36,6 @@ PROBED_ITEM_COUNT = 150
 # Enough to tell भारत from भरत, without reading every item that has a common word.
 MAX_COUNTED_ITEMS = 100
 
-_NOW = bindparam("now", type_=DateTime(timezone=True))
 _BEFORE_TIME = bindparam("before_time", type_=DateTime(timezone=True))
 
 _SELECT_VOCABULARY = (
@@ -93,7 +93,7 @@ def _select_matching_page(model: type[ContentItem], schema: type[ListItem]) -> I
     match = _alias_matches(model, tsquery)
     indexed_ids = _select_page_ids(match).where(
         is_page_short,
-        match.is_public(_NOW),
+        match.is_public(NOW_PARAMETER),
         tuple_(match.published_at, match.id) < tuple_(_BEFORE_TIME, bindparam("before_id")),
     )
     return (
@@ -107,7 +107,9 @@ def _select_matching_page(model: type[ContentItem], schema: type[ListItem]) -> I
 def _select_item_counts(model: type[ContentItem]) -> ItemSelect:
     tsquery = func.unnest(bindparam("tsqueries", type_=ARRAY(Text))).column_valued()
     match = _alias_matches(model, tsquery)
-    items = select(match.id).where(match.is_public(_NOW)).limit(MAX_COUNTED_ITEMS).subquery()
+    items = (
+        select(match.id).where(match.is_public(NOW_PARAMETER)).limit(MAX_COUNTED_ITEMS).subquery()
+    )
     return select(tsquery, select(func.count()).select_from(items).scalar_subquery())
 
 
