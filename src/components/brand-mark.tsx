@@ -4,7 +4,7 @@ export function BrandMark({ size }: { size: number }) {
   return (
     <Image
       source={require('@/assets/images/mark.png')}
-      alt=""
+      accessibilityLabel=""
       style={{ width: size, height: size }}
     />
   );

@@ -71,7 +71,7 @@ export function NewsImageView({
           placeholder={image.remoteUrl && image.localUri ? { uri: image.localUri } : null}
           contentFit={contentFit}
           placeholderContentFit={contentFit}
-          alt={alt ?? ''}
+          accessibilityLabel={alt ?? ''}
           accessible={Boolean(alt)}
           cachePolicy={image.remoteUrl ? 'memory-disk' : 'memory'}
           transition={image.localUri ? 0 : FADE_DURATION_MS}
