@@ -96,6 +96,16 @@ async def test_does_not_reveal_a_word_of_an_item_that_is_not_public(client, sess
     assert await fetch_interpreted_query(client, "notbandi") is None
 
 
+@pytest.mark.parametrize(("public", "withdrawn"), [("राज", "राज़"), ("राज़", "राज")])
+async def test_does_not_reveal_a_word_that_folds_like_a_public_one(
+    client, session, public, withdrawn
+):
+    await insert_indexed_article(session, withdrawn, lang="hi", withdrawn_at=NOW)
+    await insert_hindi_articles(session, [public])
+
+    assert await fetch_interpreted_query(client, "raaz") == public
+
+
 async def test_chooses_a_public_word_over_a_closer_embargoed_one(client, session):
     await insert_indexed_article(session, "केरला", lang="hi", published_at=NOW + timedelta(hours=1))
     await insert_hindi_articles(session, ["केरल"])

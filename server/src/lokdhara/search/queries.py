@@ -55,6 +55,7 @@ async def fetch_matching_page(
     before: Cursor | None,
     now: datetime,
 ) -> Page[SchemaT]:
+    """Return a page of the public items that match tsquery, which must require lang's term."""
     statement = _select_matching_page(model, schema)
     return await fetch_page(
         session, statement, schema=schema, lang=lang, before=before, now=now, tsquery=tsquery

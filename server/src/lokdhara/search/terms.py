@@ -5,14 +5,19 @@ locale. Normalised words hold only letters, marks and digits, so they need no es
 """
 
 import re
-from collections.abc import Mapping, Sequence
+from collections.abc import Iterator, Mapping, Sequence
 
 from lokdhara.schemas import Language
 from lokdhara.search.inflection import list_word_forms, stem_english_word
-from lokdhara.search.normalization import fold_spelling, normalize_text
+from lokdhara.search.normalization import fold_spelling, split_words
 
 # PostgreSQL refuses a tsvector of 1 MB or more.
 MAX_VECTOR_BYTES = 500_000
+
+# Folding can merge distinct words, such as हॉल and हाल. For build_exact_query, an item with only
+# हॉल has the terms हाल, +हॉल and -हाल.
+_VARIANT_SPELLING_MARK = "+"
+_ABSENT_SPELLING_MARK = "-"
 
 _TRAILING_HALF_NASAL = re.compile(r"(?<=.)[ङञणनम]्$")
 
@@ -24,8 +29,7 @@ def build_language_term(lang: Language) -> str:
 
 def build_search_vector(text: str) -> str:
     """Return a tsvector literal of the words of text and their stems, up to MAX_VECTOR_BYTES."""
-    words = dict.fromkeys(normalize_text(text))
-    terms = dict.fromkeys(term for word in words for term in (word, stem_english_word(word)))
+    terms = dict.fromkeys(_iterate_terms(text))
     vector = " ".join(map(_quote_term, terms)).encode()
     if len(vector) > MAX_VECTOR_BYTES:
         vector = vector[: vector.rindex(b" ", 0, MAX_VECTOR_BYTES)]
@@ -53,8 +57,23 @@ def build_search_query(
 
 
 def build_exact_query(spelling: str, *, lang: Language) -> str:
-    """Return a tsquery literal for one word, without its other forms or completions."""
-    return f"{build_language_term(lang)} & {_quote_term(fold_spelling(spelling))}"
+    """Return a tsquery literal for the items that have a word in exactly this spelling."""
+    if spelling == fold_spelling(spelling):
+        clause = f"{_quote_term(spelling)} & !{_quote_term(_ABSENT_SPELLING_MARK + spelling)}"
+    else:
+        clause = _quote_term(_VARIANT_SPELLING_MARK + spelling)
+    return f"{build_language_term(lang)} & {clause}"
+
+
+def _iterate_terms(text: str) -> Iterator[str]:
+    spellings = dict.fromkeys(split_words(text))
+    for spelling in spellings:
+        if word := fold_spelling(spelling):
+            yield from (word, stem_english_word(word))
+        if word != spelling:
+            yield _VARIANT_SPELLING_MARK + spelling
+        if word not in spellings:
+            yield _ABSENT_SPELLING_MARK + word
 
 
 def _list_operands(word: str, *, is_prefix: bool) -> list[str]:
