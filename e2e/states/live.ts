@@ -1,20 +1,16 @@
-import type { TranslationKey } from '@/locales/use-translation';
-
 import { STAND_IN_URL } from '../support/environment';
 import { expect } from '../support/fixtures';
 import { getArticleCards } from '../support/lists';
 import { expectPlaybackToAdvance, trackPlayedMedia } from '../support/media';
-import { matchApiPath, type ScreenState, type StateContext } from './screen-state';
+import {
+  expectText,
+  matchApiPath,
+  pressButton,
+  type ScreenState,
+  type StateContext,
+} from './screen-state';
 
 type CardName = 'video' | 'radio';
-
-async function pressButton({ page, t }: StateContext, labelKey: TranslationKey): Promise<void> {
-  await page.getByRole('button', { name: t(labelKey) }).click();
-}
-
-async function expectText({ page, t }: StateContext, textKey: TranslationKey): Promise<void> {
-  await expect(page.getByText(t(textKey))).toBeVisible({ timeout: 30_000 });
-}
 
 async function startStream(context: StateContext, cardName: CardName): Promise<void> {
   await context.launchApp('/live');
