@@ -1,7 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { advanceTime, renderApp, restartApp, setAppState } from '@/dev/testing/render-app';
+import { renderApp, restartApp, setAppState } from '@/dev/testing/render-app';
 import { pressControl } from '@/dev/testing/screen-queries';
 import { createTestServices } from '@/dev/testing/test-services';
 
@@ -9,11 +9,7 @@ const LINK_NAME = 'Allow in system settings';
 
 const getSwitch = () => screen.getByRole('switch', { name: 'Breaking news' });
 const queryLink = () => screen.queryByRole('link', { name: LINK_NAME });
-
-async function toggleSwitch() {
-  fireEvent(getSwitch(), 'valueChange', !getSwitch().props.value);
-  await advanceTime(0);
-}
+const toggleSwitch = () => pressControl('Breaking news', 'switch');
 
 async function switchAlertsOn(permission) {
   const { services } = createTestServices();

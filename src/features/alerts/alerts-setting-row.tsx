@@ -1,7 +1,7 @@
-import { selectionAsync } from 'expo-haptics';
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
+import { ListRow } from '@/components/list-row';
 import { Touchable } from '@/components/touchable';
 import { useTranslation } from '@/locales/use-translation';
 import { useServices } from '@/services/services';
@@ -12,6 +12,7 @@ import { useTheme } from '@/theme/use-theme';
 
 import { enableAlerts, useAlertStatus } from './alert-status';
 import { openSystemSettings } from './open-system-settings';
+import { SwitchIndicator } from './switch-indicator';
 
 /** The "Breaking news" switch of the Settings screen. */
 export function AlertsSettingRow() {
@@ -22,7 +23,6 @@ export function AlertsSettingRow() {
   const isOn = status === 'on' || status === 'checking';
 
   async function toggleAlerts() {
-    void selectionAsync();
     if (isOn) {
       updateSettings({ notificationsOn: false });
       return;
@@ -37,53 +37,50 @@ export function AlertsSettingRow() {
     }
   }
 
+  const switchProps = {
+    role: 'switch',
+    'aria-label': t('alerts.breakingNews'),
+    'aria-checked': isOn,
+    hasHaptic: true,
+    onPress: toggleAlerts,
+  } as const;
+
+  if (status !== 'blocked') {
+    return (
+      <ListRow
+        title={t('alerts.breakingNews')}
+        subtitle={t('alerts.settingHint')}
+        trailing={<SwitchIndicator isOn={isOn} />}
+        {...switchProps}
+      />
+    );
+  }
   return (
     <View style={[styles.row, { borderBottomColor: colors.border }]}>
-      {status === 'blocked' ? (
-        <Touchable
-          role="link"
-          aria-label={t('alerts.allowInSystemSettings')}
-          onPress={() => openSystemSettings(t)}
-          style={styles.text}
-        >
-          <AppText>{t('alerts.breakingNews')}</AppText>
-          <AppText variant="caption" color="link">
-            {t('alerts.allowInSystemSettings')}
-          </AppText>
-        </Touchable>
-      ) : (
-        // This enlarges the switch's touch target. Screen readers use the switch itself.
-        <Touchable aria-hidden tabIndex={-1} onPress={toggleAlerts} style={styles.text}>
-          <AppText>{t('alerts.breakingNews')}</AppText>
-          <AppText variant="caption" color="textSecondary">
-            {t('alerts.settingHint')}
-          </AppText>
-        </Touchable>
-      )}
-      <Switch
-        aria-label={t('alerts.breakingNews')}
-        value={isOn}
-        onValueChange={toggleAlerts}
-        trackColor={{ false: colors.track, true: colors.primary }}
-        ios_backgroundColor={colors.track}
-        thumbColor={colors.onMedia}
-      />
+      <Touchable
+        role="link"
+        aria-label={t('alerts.allowInSystemSettings')}
+        onPress={() => openSystemSettings(t)}
+        style={[styles.control, styles.link]}
+      >
+        <AppText>{t('alerts.breakingNews')}</AppText>
+        <AppText variant="caption" color="link">
+          {t('alerts.allowInSystemSettings')}
+        </AppText>
+      </Touchable>
+      <Touchable style={styles.control} {...switchProps}>
+        <SwitchIndicator isOn={false} />
+      </Touchable>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingRight: PAGE_MARGIN,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-  },
-  text: {
-    flex: 1,
+  row: { flexDirection: 'row', minHeight: 58, borderBottomWidth: StyleSheet.hairlineWidth },
+  control: {
     justifyContent: 'center',
-    minHeight: 58,
     paddingHorizontal: PAGE_MARGIN,
     paddingVertical: spacing.sm,
   },
+  link: { flex: 1 },
 });
