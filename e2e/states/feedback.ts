@@ -1,7 +1,7 @@
 import type { Route } from '@playwright/test';
 
-import { expect } from '../support/fixtures';
 import { matchApiPath, type ScreenState, type StateContext } from './screen-state';
+import { expect } from '../support/fixtures';
 
 const MESSAGES = {
   en: {
