@@ -1,6 +1,7 @@
 const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const { readdirSync } = require('node:fs');
+const { resolve } = require('node:path');
 
 /** A directory of src/ imports only the directories after it. */
 const LAYERS = [
@@ -35,12 +36,15 @@ module.exports = defineConfig([
   { ignores: ['**/build', '**/.expo', 'android', 'ios', 'server', 'src/api/schema.ts'] },
   expoConfig,
   {
+    // dev/ has a package.json of its own but uses the root's packages.
+    settings: { 'import/external-module-folders': [resolve('node_modules')] },
     rules: {
       'import/order': [
         'error',
         {
-          groups: [['builtin', 'external'], 'internal', ['parent', 'sibling', 'index']],
+          groups: [['builtin', 'external'], 'internal', 'parent', 'sibling'],
           pathGroups: [{ pattern: '@/**', group: 'internal' }],
+          pathGroupsExcludedImportTypes: ['builtin'],
           'newlines-between': 'always',
           alphabetize: { order: 'asc', caseInsensitive: true },
         },
