@@ -43,6 +43,7 @@ function createStreamStates(cardName: CardName): ScreenState[] {
       async show(context) {
         await context.page.route('**/master.m3u8', () => undefined);
         await startStream(context, cardName);
+        await context.page.waitForRequest('**/master.m3u8');
         await expectText(context, 'live.status.buffering');
       },
     },

@@ -25,7 +25,7 @@ export function VideoOverlay({ status, onStart }: VideoOverlayProps) {
       {!hasVideoFrame && (
         <Image
           source={require('@/assets/images/live-poster.webp')}
-          alt=""
+          accessibilityLabel=""
           style={StyleSheet.absoluteFill}
         />
       )}
