@@ -116,3 +116,13 @@ it('shows the cached posts with the Offline banner after an offline restart', as
   expect(screen.getByText('Offline')).toBeOnTheScreen();
   expect(screen.getByText(ENGLISH_POST.text)).toBeOnTheScreen();
 });
+
+it('hides a cached post that GET /withdrawals lists', async () => {
+  const { server, services } = await renderSocial();
+  server.setResponse('/social', { status: 503 });
+  server.setResponse('/withdrawals', { body: [{ kind: 'social', id: ENGLISH_POST.id }] });
+
+  await restartApp({ services, initialUrl: '/social' });
+
+  expect(screen.getByRole('link')).toHaveAccessibleName('Picture, 5 minutes ago');
+});

@@ -12,6 +12,7 @@ import { useRefreshControl } from '@/components/use-refresh-control';
 import { LANGUAGES } from '@/domain/language';
 import { useTranslation } from '@/locales/use-translation';
 import { useRefresh } from '@/queries/use-refresh';
+import { useUnwithdrawnItems } from '@/stores/withdrawals';
 import { pageColumn } from '@/theme/metrics';
 
 import { PostCard, PostListSkeleton } from './post-card';
@@ -44,8 +45,9 @@ function PostList({ posts }: { posts: SocialPost[] }) {
   const { t } = useTranslation();
   const { refresh, isRefreshing } = useRefresh();
   const refreshControl = useRefreshControl();
+  const visiblePosts = useUnwithdrawnItems('social', posts);
 
-  if (posts.length === 0) {
+  if (visiblePosts.length === 0) {
     return (
       <StatusPanel
         icon="chatbubbles-outline"
@@ -58,7 +60,7 @@ function PostList({ posts }: { posts: SocialPost[] }) {
   return (
     <View style={styles.list}>
       <FlashList
-        data={posts}
+        data={visiblePosts}
         renderItem={({ item }) => <PostCard post={item} />}
         keyExtractor={({ id }) => id}
         // A refresh must show new posts, not keep the previous first post in position.
