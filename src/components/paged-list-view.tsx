@@ -55,6 +55,7 @@ export function PagedListView<Item extends { id: string }>({
         initialScrollIndex={initialScrollIndex}
         // usePagedList holds new items back; at the top they must push the old ones down.
         maintainVisibleContentPosition={{ disabled: true }}
+        scrollEnabled={list.items.length > 0}
         refreshControl={refreshControl}
         ListHeaderComponent={header}
         ListEmptyComponent={skeleton}
