@@ -5,7 +5,7 @@ import { refreshNetworkState } from '@/stores/connection-monitor';
 import { findReadingRecord } from '@/stores/reading-history';
 import { updateSettings } from '@/stores/settings';
 
-import { startDownload, stopDownload, useDownload } from './download-state';
+import { cancelDownload, startDownload, useDownload } from './download-state';
 
 const REQUEST = { lang: 'en', imageWidthPx: 780 };
 const ILLUSTRATED_ARTICLE = createArticle({
@@ -168,7 +168,7 @@ describe('images', () => {
   it('that finish after a cancellation do not change its status', async () => {
     const { services } = await createServicesWithArticles([ILLUSTRATED_ARTICLE]);
     services.imageCache.prefetchImage.mockImplementation(async () => {
-      stopDownload('cancelled');
+      cancelDownload();
       return true;
     });
 

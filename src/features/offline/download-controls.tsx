@@ -1,3 +1,5 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
@@ -11,7 +13,13 @@ import { radii, spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/use-theme';
 
 import { DOWNLOAD_ARTICLE_COUNT, type DownloadProgress } from './download-articles';
-import { type DownloadState, startDownload, stopDownload, useDownload } from './download-state';
+import {
+  cancelDownload,
+  dismissOutcome,
+  type DownloadState,
+  startDownload,
+  useDownload,
+} from './download-state';
 
 const FAILURE_STATUSES: DownloadState['status'][] = ['offline', 'diskFull', 'unavailable'];
 
@@ -23,17 +31,17 @@ export function DownloadControls() {
   const includesImages = useShouldLoadImages();
   const download = useDownload();
   const outcome = describeOutcome(download, t);
-  useAnnouncement(outcome);
+  const isFocused = useIsFocused();
+  useAnnouncement(isFocused ? outcome : undefined);
+
+  // An outcome that the reader has seen is stale on the next visit, or in the other language.
+  useEffect(() => (isFocused ? dismissOutcome : undefined), [isFocused, lang]);
 
   if (download.status === 'running') {
     return (
       <View style={styles.container}>
         <ProgressBar {...download} />
-        <Button
-          variant="secondary"
-          label={t('common.cancel')}
-          onPress={() => stopDownload('cancelled')}
-        />
+        <Button variant="secondary" label={t('common.cancel')} onPress={cancelDownload} />
       </View>
     );
   }

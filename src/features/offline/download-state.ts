@@ -42,7 +42,12 @@ export async function startDownload(
 }
 
 /** Ends a running download. The articles that it has stored stay. */
-export function stopDownload(status: 'cancelled' | 'idle'): void {
+export function cancelDownload(): void {
   useDownload.getState().controller?.abort();
-  useDownload.setState({ status, controller: null });
+  useDownload.setState({ status: 'cancelled', controller: null });
+}
+
+/** Discards the outcome of a download that has ended. */
+export function dismissOutcome(): void {
+  if (useDownload.getState().status !== 'running') useDownload.setState({ status: 'idle' });
 }

@@ -14,7 +14,7 @@ import { showToast } from '@/stores/toast';
 import { PAGE_MARGIN, spacing } from '@/theme/metrics';
 
 import { DownloadControls } from './download-controls';
-import { stopDownload } from './download-state';
+import { cancelDownload, dismissOutcome } from './download-state';
 import { useCacheSummary } from './use-cache-summary';
 
 /** The Settings row with the cache's count and size. Its sheet downloads and clears. */
@@ -33,7 +33,8 @@ export function OfflineArticlesRow() {
 
   async function clearArticles() {
     setIsSheetOpen(false);
-    stopDownload('idle');
+    cancelDownload();
+    dismissOutcome();
     if (await clearArticleCache(files)) showToast(t('offline.clear.done'));
   }
 
