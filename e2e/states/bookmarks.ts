@@ -53,8 +53,9 @@ export const bookmarksStates: ScreenState[] = [
       const { page } = context;
       await showContent(context);
       const card = getArticleCards(page).nth(1);
-      await card.hover({ position: { x: 200, y: 40 } });
       const y = await card.evaluate((element) => element.getBoundingClientRect().top + 40);
+      // The drag starts in the margin: a browser keeps the card pressed, which a phone does not.
+      await page.mouse.move(384, y);
       await page.mouse.down();
       await page.mouse.move(90, y, { steps: 12 });
     },
