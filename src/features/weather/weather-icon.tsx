@@ -1,10 +1,19 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import createIconSet from '@expo/vector-icons/createIconSet';
 import { View } from 'react-native';
 
 import type { ColorName } from '@/theme/colors';
 import { useTheme } from '@/theme/use-theme';
 
-export type WeatherIconName = keyof typeof MaterialCommunityIcons.glyphMap;
+import glyphs from './weather-glyphs.json';
+
+export type WeatherIconName = keyof typeof glyphs;
+
+/** The MaterialCommunityIcons that weather uses. scripts/build-weather-font.mjs writes the font. */
+const Glyph = createIconSet(
+  glyphs,
+  'weather-icons',
+  require('@/assets/generated/weather-icons.ttf'),
+);
 
 type WeatherIconProps = { name: WeatherIconName; size: number; color?: ColorName };
 
@@ -13,7 +22,7 @@ export function WeatherIcon({ name, size, color = 'textPrimary' }: WeatherIconPr
   const { colors } = useTheme();
   return (
     <View aria-hidden style={{ width: size, height: size }}>
-      <MaterialCommunityIcons name={name} size={size} color={colors[color]} />
+      <Glyph name={name} size={size} color={colors[color]} />
     </View>
   );
 }
