@@ -1,7 +1,11 @@
+import asyncio
+from datetime import timedelta
+
 import pytest
 from sqlalchemy import delete
 
 from lokdhara.articles.models import Article
+from lokdhara.content.jobs import purge_expired_items
 from lokdhara.publishing import ArticleInput, restore_item, upsert_article, withdraw_item
 from tests.clock import NOW
 from tests.publishing.bodies import FUTURE_TIME, build_article, build_social_post, build_video
@@ -13,6 +17,15 @@ for_each_kind = pytest.mark.parametrize(
     ("collection", "body"),
     [("articles", build_article()), ("videos", build_video()), ("social", build_social_post())],
 )
+
+
+@pytest.fixture
+def purge_items(resources, clock):
+    async def advance_clock_and_purge():
+        clock.now += timedelta(days=31)
+        await purge_expired_items(resources)
+
+    return advance_clock_and_purge
 
 
 async def import_article(session, **fields):
@@ -69,6 +82,46 @@ async def test_withdrawal_under_embargo_reveals_nothing(publish_client, client):
 
     assert (await client.get("/withdrawals")).json() == []
     assert await get_article_status(client) == 404
+
+
+@for_each_kind
+async def test_withdrawal_of_purged_item_is_announced(
+    publish_client, client, purge_items, collection, body
+):
+    await publish_client.put(f"/publish/{collection}/one", json=body)
+    await purge_items()
+
+    await publish_client.delete(f"/publish/{collection}/one")
+
+    assert [item["id"] for item in (await client.get("/withdrawals")).json()] == ["one"]
+
+
+async def test_withdrawal_of_purged_article_gives_410(publish_client, client, purge_items):
+    await publish_client.put(PATH, json=build_article())
+    await purge_items()
+
+    await publish_client.delete(PATH)
+
+    assert await get_article_status(client) == 410
+
+
+async def test_withdrawal_under_second_embargo_is_announced(publish_client, client):
+    await publish_client.put(PATH, json=build_article())
+    await publish_client.put(PATH, json=build_article(publishedAt=FUTURE_TIME))
+
+    await publish_client.delete(PATH)
+
+    assert (await client.get("/withdrawals")).json() == [{"kind": "article", "id": "one"}]
+
+
+@pytest.mark.commits
+async def test_concurrent_deletes_of_purged_article_all_succeed(publish_client, purge_items):
+    await publish_client.put(PATH, json=build_article())
+    await purge_items()
+
+    responses = await asyncio.gather(*(publish_client.delete(PATH) for _ in range(8)))
+
+    assert [response.status_code for response in responses] == [204] * 8
 
 
 async def test_repeated_delete_succeeds(publish_client):

@@ -29,6 +29,10 @@ class PublishedItem(Base):
         """Return the SQL condition: not withdrawn, not embargoed, not older than `retention`."""
         return and_(cls.withdrawn_at.is_(None), cls.published_at.between(now - cls.retention, now))
 
+    def has_been_public(self, now: datetime) -> bool:
+        """Return whether the embargo ended before `now` and before any withdrawal."""
+        return self.published_at <= (self.withdrawn_at or now)
+
 
 class ContentItem(PublishedItem):
     """An article or a video."""
@@ -65,6 +69,18 @@ class Withdrawal(Base):
     was_public: Mapped[bool]
     # True if the item's source retracted it, in which case that source may also restore it.
     is_from_source: Mapped[bool] = mapped_column(default=False)
+
+
+class PastPublication(Base):
+    """An item that was public, and was then purged or embargoed again.
+
+    Phones can still hold a copy, so its withdrawal must be accepted and announced.
+    """
+
+    __tablename__ = "past_publications"
+
+    kind: Mapped[ItemKind] = mapped_column(primary_key=True)
+    item_id: Mapped[str] = mapped_column(ID_TYPE, primary_key=True)
 
 
 class CountEvent(Base):

@@ -11,7 +11,7 @@ from lokdhara.images.registry import ImageCollector
 from lokdhara.markup import NestingLimitError, html_to_text, normalize_article_html
 from lokdhara.publishing.categories import check_category
 from lokdhara.publishing.errors import InvalidFieldError
-from lokdhara.publishing.rows import has_changes, lock_row, save_item
+from lokdhara.publishing.rows import has_changes, lock_item, save_item
 from lokdhara.publishing.schemas import ArticleInput, UpsertResult
 from lokdhara.search.indexing import index_text
 
@@ -70,7 +70,7 @@ async def upsert_article(
         "body_html": article.body_html,
         "correction_note": article.correction_note,
     }
-    stored_article = await lock_row(session, Article, article_id)
+    stored_article = await lock_item(session, Article, article_id)
     search_vector = await index_text(
         session,
         lang=article.lang,

@@ -4,22 +4,26 @@ from collections.abc import Mapping
 from datetime import datetime
 from typing import TypeVar
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lokdhara.content.models import PublishedItem, Withdrawal
+from lokdhara.content.past_publications import record_past_publications
 from lokdhara.database import Base
 from lokdhara.images.registry import ImageCollector, register_images
 from lokdhara.publishing.schemas import UpsertOutcome, UpsertResult
 
-RowT = TypeVar("RowT", bound=Base)
+ItemT = TypeVar("ItemT", bound=PublishedItem)
 
 
-async def lock_row(session: AsyncSession, model: type[RowT], row_id: str) -> RowT | None:
-    """Return the row's current values, locked FOR NO KEY UPDATE until the transaction ends."""
+async def lock_item(session: AsyncSession, model: type[ItemT], item_id: str) -> ItemT | None:
+    """Return the item's current values, and block its other writers until the transaction ends."""
+    # The advisory lock also covers an id that has no row. The row lock blocks the purge.
+    lock_key = func.hashtextextended(f"{model.kind}:{item_id}", 0)
+    await session.execute(select(func.pg_advisory_xact_lock(lock_key)))
     return await session.get(
-        model, row_id, with_for_update={"key_share": True}, populate_existing=True
+        model, item_id, with_for_update={"key_share": True}, populate_existing=True
     )
 
 
@@ -46,7 +50,10 @@ async def save_item(
 ) -> UpsertResult:
     """Insert or update the item unless it already has these values, and register its images."""
     values = {**columns, "published_at": published_at}
-    outcome = get_upsert_outcome(await lock_row(session, model, item_id), values)
+    stored_item = await lock_item(session, model, item_id)
+    if stored_item is not None and stored_item.has_been_public(now) and published_at > now:
+        await record_past_publications(session, kind=model.kind, item_ids=[item_id])
+    outcome = get_upsert_outcome(stored_item, values)
     if outcome != "unchanged":
         if search_vector is not None:
             values["search_vector"] = search_vector

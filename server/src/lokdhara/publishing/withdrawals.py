@@ -6,7 +6,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from lokdhara.content.kinds import MODELS_BY_KIND
 from lokdhara.content.models import Withdrawal
-from lokdhara.publishing.rows import lock_row
+from lokdhara.content.past_publications import has_past_publication
+from lokdhara.publishing.rows import lock_item
 from lokdhara.schemas import ItemKind
 
 # "newsroom" is a publish route and "source" an importer. The newsroom's decision outranks.
@@ -18,23 +19,26 @@ async def withdraw_item(
     session: AsyncSession, *, kind: ItemKind, item_id: str, origin: Origin, now: datetime
 ) -> WithdrawalOutcome:
     """Hide the item from every public route until `restore_item` lifts the withdrawal."""
-    item = await lock_row(session, MODELS_BY_KIND[kind], item_id)
+    item = await lock_item(session, MODELS_BY_KIND[kind], item_id)
     withdrawal = await session.get(Withdrawal, (kind, item_id), populate_existing=True)
     if withdrawal is not None:
         if origin == "newsroom":
             withdrawal.is_from_source = False
             await session.flush()
         return "already_withdrawn"
-    if item is None:
-        return "unknown"
 
-    item.withdrawn_at = now
+    was_public = await has_past_publication(session, kind=kind, item_id=item_id)
+    if item is not None:
+        was_public = was_public or item.has_been_public(now)
+        item.withdrawn_at = now
+    elif not was_public:
+        return "unknown"
     session.add(
         Withdrawal(
             kind=kind,
             item_id=item_id,
             withdrawn_at=now,
-            was_public=item.published_at <= now,
+            was_public=was_public,
             is_from_source=origin == "source",
         )
     )
@@ -48,7 +52,7 @@ async def restore_item(
     """Return whether a withdrawal was lifted. A source lifts only what a source withdrew."""
     model = MODELS_BY_KIND[kind]
     # The item is locked first, as in `withdraw_item`, so that the two cannot deadlock.
-    await lock_row(session, model, item_id)
+    await lock_item(session, model, item_id)
     statement = delete(Withdrawal).filter_by(kind=kind, item_id=item_id)
     if origin == "source":
         statement = statement.where(Withdrawal.is_from_source)
