@@ -31,7 +31,12 @@ def purge_items(resources, clock):
 async def import_article(session, **fields):
     article = ArticleInput.model_validate(build_article(**fields))
     await upsert_article(
-        session, article_id="one", article=article, image_hosts=frozenset(), now=NOW
+        session,
+        article_id="one",
+        article=article,
+        image_hosts=frozenset(),
+        origin="source",
+        now=NOW,
     )
     await session.commit()
 

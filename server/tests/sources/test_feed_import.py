@@ -141,16 +141,38 @@ async def test_unchanged_item_keeps_newsroom_correction(import_items, client, pu
     assert await list_titles(client) == ["Corrected"]
 
 
-async def test_configuration_change_keeps_newsroom_correction(
+async def test_new_image_host_keeps_newsroom_correction(
     import_items, client, publish_client, settings
 ):
-    await import_items(build_item())
+    item = build_item('<media:content url="https://cdn.example/a.jpg"/>')
+    await import_items(item)
     await correct_title(publish_client, "Corrected")
     settings.image_hosts = frozenset({"cdn.example"})
 
-    await import_items(build_item())
+    await import_items(item)
 
     assert await list_titles(client) == ["Corrected"]
+
+
+async def test_new_category_map_keeps_newsroom_correction(
+    configure_sources, feed_url, import_items, client, publish_client
+):
+    await import_items(build_item(category="Cricket"))
+    await correct_title(publish_client, "Corrected")
+    configure_sources(build_source_table(url=feed_url, category_map={"Cricket": "sports"}))
+
+    await import_items(build_item(category="Cricket"))
+
+    assert await list_titles(client) == ["Corrected"]
+
+
+async def test_edit_at_source_replaces_newsroom_correction(import_items, client, publish_client):
+    await import_items(build_item())
+    await correct_title(publish_client, "Corrected")
+
+    await import_items(build_item(title="Canal opens early"))
+
+    assert await list_titles(client) == ["Canal opens early"]
 
 
 async def test_changed_item_stays_withdrawn(import_items, client, publish_client):

@@ -1,5 +1,5 @@
 from datetime import datetime, timedelta
-from typing import ClassVar
+from typing import ClassVar, Literal
 
 from sqlalchemy import BigInteger, ColumnElement, ForeignKey, Identity, Index, and_
 from sqlalchemy.dialects.postgresql import TSVECTOR
@@ -8,6 +8,9 @@ from sqlalchemy.orm import Mapped, mapped_column
 from lokdhara.categories.models import Category
 from lokdhara.database import ID_TYPE, Base
 from lokdhara.schemas import ItemKind, Language, Section
+
+# Who made a change: "newsroom" is a publish route, and "source" an importer.
+Origin = Literal["newsroom", "source"]
 
 
 class PublishedItem(Base):
@@ -23,6 +26,8 @@ class PublishedItem(Base):
     image_id: Mapped[str | None] = mapped_column(ID_TYPE)
     published_at: Mapped[datetime]
     withdrawn_at: Mapped[datetime | None]
+    # Who last changed the item's content.
+    origin: Mapped[Origin] = mapped_column(server_default="source")
 
     @classmethod
     def is_public(cls, now: datetime | ColumnElement[datetime]) -> ColumnElement[bool]:

@@ -6,6 +6,7 @@ from html import escape
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lokdhara.articles.models import Article
+from lokdhara.content.models import Origin
 from lokdhara.images import IMAGE_PATH_PREFIX
 from lokdhara.images.registry import ImageCollector
 from lokdhara.markup import NestingLimitError, html_to_text, normalize_article_html
@@ -56,6 +57,7 @@ async def upsert_article(
     article_id: str,
     article: ArticleInput,
     image_hosts: frozenset[str],
+    origin: Origin,
     now: datetime,
 ) -> UpsertResult:
     """Store `article`, without its images outside `image_hosts`. Raises InvalidFieldError."""
@@ -96,6 +98,7 @@ async def upsert_article(
         },
         search_vector=search_vector,
         images=images,
+        origin=origin,
         now=now,
     )
 

@@ -65,7 +65,12 @@ async def publish_article(
     """Create or replace an article, and lift its withdrawal."""
     with _convert_field_errors():
         result = await upsert_article(
-            session, article_id=article_id, article=article, image_hosts=image_hosts, now=now
+            session,
+            article_id=article_id,
+            article=article,
+            image_hosts=image_hosts,
+            origin="newsroom",
+            now=now,
         )
     return await _lift_withdrawal(session, kind="article", result=result)
 
@@ -89,7 +94,12 @@ async def publish_video(
     """Create or replace a video, and lift its withdrawal."""
     with _convert_field_errors():
         result = await upsert_video(
-            session, video_id=video_id, video=video, image_hosts=image_hosts, now=now
+            session,
+            video_id=video_id,
+            video=video,
+            image_hosts=image_hosts,
+            origin="newsroom",
+            now=now,
         )
     return await _lift_withdrawal(session, kind="video", result=result)
 
@@ -113,7 +123,7 @@ async def publish_social_post(
     """Create or replace a social post, and lift its withdrawal."""
     with _convert_field_errors():
         result = await upsert_social_post(
-            session, post_id=post_id, post=post, image_hosts=image_hosts, now=now
+            session, post_id=post_id, post=post, image_hosts=image_hosts, origin="newsroom", now=now
         )
     return await _lift_withdrawal(session, kind="social", result=result)
 

@@ -8,7 +8,7 @@ from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from lokdhara.content.models import PublishedItem, Withdrawal
+from lokdhara.content.models import Origin, PublishedItem, Withdrawal
 from lokdhara.content.past_publications import record_past_publications
 from lokdhara.database import Base
 from lokdhara.images.registry import ImageCollector, register_images
@@ -46,6 +46,7 @@ async def save_item(
     columns: Mapping[str, object],
     search_vector: str | None = None,
     images: ImageCollector,
+    origin: Origin,
     now: datetime,
 ) -> UpsertResult:
     """Insert or update the item unless it already has these values, and register its images."""
@@ -55,6 +56,7 @@ async def save_item(
         await record_past_publications(session, kind=model.kind, item_ids=[item_id])
     outcome = get_upsert_outcome(stored_item, values)
     if outcome != "unchanged":
+        values["origin"] = origin
         if search_vector is not None:
             values["search_vector"] = search_vector
         # A withdrawal outlives the purge, so a new row can be withdrawn already.

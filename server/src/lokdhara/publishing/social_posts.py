@@ -2,6 +2,7 @@ from datetime import datetime
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from lokdhara.content.models import Origin
 from lokdhara.images.registry import ImageCollector
 from lokdhara.publishing.errors import InvalidFieldError
 from lokdhara.publishing.rows import save_item
@@ -15,6 +16,7 @@ async def upsert_social_post(
     post_id: str,
     post: SocialPostInput,
     image_hosts: frozenset[str],
+    origin: Origin,
     now: datetime,
 ) -> UpsertResult:
     """Store `post`, without an image outside `image_hosts`. Raises InvalidFieldError."""
@@ -29,5 +31,6 @@ async def upsert_social_post(
         published_at=post.posted_at,
         columns={"account": post.account, "text": post.text, "url": post.url, "image_id": image_id},
         images=images,
+        origin=origin,
         now=now,
     )

@@ -2,6 +2,7 @@ from datetime import datetime
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from lokdhara.content.models import Origin
 from lokdhara.images.registry import ImageCollector
 from lokdhara.publishing.categories import check_category
 from lokdhara.publishing.rows import save_item
@@ -16,6 +17,7 @@ async def upsert_video(
     video_id: str,
     video: VideoInput,
     image_hosts: frozenset[str],
+    origin: Origin,
     now: datetime,
 ) -> UpsertResult:
     """Store `video`, without a thumbnail outside `image_hosts`. Raises InvalidFieldError."""
@@ -46,5 +48,6 @@ async def upsert_video(
         },
         search_vector=search_vector,
         images=images,
+        origin=origin,
         now=now,
     )

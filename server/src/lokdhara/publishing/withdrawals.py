@@ -5,13 +5,11 @@ from sqlalchemy import delete, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lokdhara.content.kinds import MODELS_BY_KIND
-from lokdhara.content.models import Withdrawal
+from lokdhara.content.models import Origin, Withdrawal
 from lokdhara.content.past_publications import has_past_publication
 from lokdhara.publishing.rows import lock_item
 from lokdhara.schemas import ItemKind
 
-# "newsroom" is a publish route and "source" an importer. The newsroom's decision outranks.
-Origin = Literal["newsroom", "source"]
 WithdrawalOutcome = Literal["withdrawn", "already_withdrawn", "unknown"]
 
 

@@ -39,9 +39,10 @@ class ImportRecord(Base):
     source_time: Mapped[datetime | None]
     # `source_time`, or the time first seen if `source_time` was absent or in the future.
     published_at: Mapped[datetime]
+    # Covers every field and the allowed image hosts. Null until the item is first stored.
     content_digest: Mapped[str | None]
-    # The item is imported again when one of these is added to IMAGE_HOSTS.
-    refused_image_hosts: Mapped[list[str]] = mapped_column(JSONB, default=list)
+    # Covers only the fields that do not depend on the server's configuration.
+    text_digest: Mapped[str | None]
     # WordPress only: shows from a listing whether the post must be downloaded again.
     revision: Mapped[str | None]
     is_retracted: Mapped[bool] = mapped_column(default=False)

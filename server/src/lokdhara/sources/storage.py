@@ -16,7 +16,6 @@ from lokdhara.publishing import (
     ArticleInput,
     InvalidFieldError,
     SocialPostInput,
-    UpsertResult,
     VideoInput,
     restore_item,
     upsert_article,
@@ -24,11 +23,15 @@ from lokdhara.publishing import (
     upsert_video,
     withdraw_item,
 )
+from lokdhara.publishing.rows import lock_item
 from lokdhara.resources import Resources
 from lokdhara.sources.items import ItemContent, SourceItem, derive_item_id, replace_publication_time
 from lokdhara.sources.models import ImportRecord
 from lokdhara.sources.source import Source
 from lokdhara.sources.status import SkippedItem, create_skipped_item
+
+# The fields that a change to SOURCES_FILE can alter without any edit at the source.
+CONFIGURABLE_FIELD_NAMES = {"account", "category_id", "lang", "posted_at", "published_at"}
 
 
 async def store_items(
@@ -89,18 +92,35 @@ async def _store_item(
         return
 
     content = replace_publication_time(item.content, record.published_at)
-    content_digest = derive_id(content.model_dump_json(exclude_defaults=True))
-    has_newly_allowed_image = not source.image_hosts.isdisjoint(record.refused_image_hosts)
-    # An unchanged item is not written, which keeps a correction made through the publish API.
-    if content_digest != record.content_digest or has_newly_allowed_image:
-        result = await _upsert_content(
-            session, item_id=record.item_id, content=content, source=source, now=now
-        )
-        record.content_digest = content_digest
-        record.refused_image_hosts = result.refused_image_hosts
+    await _store_changed_content(session, record=record, content=content, source=source, now=now)
     if record.is_retracted:
         record.is_retracted = False
         await restore_item(session, kind=kind, item_id=record.item_id, origin="source")
+
+
+async def _store_changed_content(
+    session: AsyncSession,
+    *,
+    record: ImportRecord,
+    content: ItemContent,
+    source: Source,
+    now: datetime,
+) -> None:
+    """Store `content` if it changed. Only changed text replaces the newsroom's correction."""
+    content_json = content.model_dump_json(exclude_defaults=True)
+    content_digest = derive_id(content_json, *sorted(source.image_hosts))
+    if content_digest == record.content_digest:
+        return
+    text_json = content.model_dump_json(exclude_defaults=True, exclude=CONFIGURABLE_FIELD_NAMES)
+    text_digest = derive_id(text_json)
+    stored_item = await lock_item(session, MODELS_BY_KIND[source.config.kind], record.item_id)
+    is_corrected = stored_item is not None and stored_item.origin == "newsroom"
+    if text_digest != record.text_digest or not is_corrected:
+        await _upsert_content(
+            session, item_id=record.item_id, content=content, source=source, now=now
+        )
+    record.content_digest = content_digest
+    record.text_digest = text_digest
 
 
 async def _lock_record(
@@ -127,18 +147,33 @@ def _select_stable_time(
 
 async def _upsert_content(
     session: AsyncSession, *, item_id: str, content: ItemContent, source: Source, now: datetime
-) -> UpsertResult:
+) -> None:
     image_hosts = source.image_hosts
     match content:
         case ArticleInput():
-            return await upsert_article(
-                session, article_id=item_id, article=content, image_hosts=image_hosts, now=now
+            await upsert_article(
+                session,
+                article_id=item_id,
+                article=content,
+                image_hosts=image_hosts,
+                origin="source",
+                now=now,
             )
         case VideoInput():
-            return await upsert_video(
-                session, video_id=item_id, video=content, image_hosts=image_hosts, now=now
+            await upsert_video(
+                session,
+                video_id=item_id,
+                video=content,
+                image_hosts=image_hosts,
+                origin="source",
+                now=now,
             )
         case SocialPostInput():
-            return await upsert_social_post(
-                session, post_id=item_id, post=content, image_hosts=image_hosts, now=now
+            await upsert_social_post(
+                session,
+                post_id=item_id,
+                post=content,
+                image_hosts=image_hosts,
+                origin="source",
+                now=now,
             )
