@@ -101,6 +101,26 @@ def test_moves_caption_of_lead_image_to_its_alt_text():
 
 
 @pytest.mark.parametrize(
+    "figure_html",
+    [
+        f'<figure><img src="{LEAD_URL}" alt="A"><figcaption>Dam <i>(PTI)</i></figcaption></figure>',
+        f'<div class="wp-caption"><img src="{LEAD_URL}"><p class="wp-caption-text">Dam <i>(PTI)',
+    ],
+)
+def test_separates_caption_of_lead_image_from_body(figure_html):
+    body = normalize_body(f"Text{figure_html}")
+
+    assert body.lead_caption_html == "<figure><figcaption>Dam <em>(PTI)</em></figcaption></figure>"
+    assert body.html == "<p>Text</p>"
+
+
+def test_keeps_caption_that_lead_image_shares_with_another():
+    html = f'<figure><img src="{LEAD_URL}"><img src="/b.jpg"><figcaption>Dams</figcaption></figure>'
+
+    assert normalize_body(html).html.endswith('alt=""><figcaption>Dams</figcaption></figure>')
+
+
+@pytest.mark.parametrize(
     "variant_url",
     [
         "/uploads/dam.jpg",

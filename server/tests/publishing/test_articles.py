@@ -8,6 +8,8 @@ import pytest
 from tests.publishing.bodies import FUTURE_TIME, build_article, get_field_errors
 
 PATH = "/publish/articles/monsoon"
+LEAD_FIGURE = '<figure><img src="/a.jpg"><figcaption>Photo: PTI</figcaption></figure>'
+LEAD_CAPTION = "<figure><figcaption>Photo: PTI</figcaption></figure>"
 
 
 @pytest.fixture
@@ -65,6 +67,18 @@ async def test_takes_lead_image_from_body(publish_article):
 
     assert article["imageUrl"].startswith("/images/")
     assert (article["imageAlt"], article["bodyHtml"]) == ("Clouds", "<p>Rain</p>")
+
+
+async def test_body_starts_with_caption_of_lead_image(publish_article):
+    article = await publish_article(bodyHtml=f"Rain{LEAD_FIGURE}")
+
+    assert article["bodyHtml"] == f"{LEAD_CAPTION}<p>Rain</p>"
+
+
+async def test_article_with_only_captioned_image_becomes_excerpt(publish_article):
+    article = await publish_article(bodyHtml=LEAD_FIGURE, summary="Rain")
+
+    assert (article["isExcerpt"], article["bodyHtml"]) == (True, f"{LEAD_CAPTION}<p>Rain</p>")
 
 
 async def test_given_alt_text_outranks_that_of_body_copy(publish_article):

@@ -185,3 +185,15 @@ def test_skips_password_protected_wordpress_post():
     )
 
     assert read_skip_reason(item_xml) == "the post is password-protected"
+
+
+def test_body_starts_with_photo_credit():
+    credit_xml = "<media:credit>Photo: R&amp;D Desk</media:credit>"
+
+    article = read_article(
+        f'<media:content url="{IMAGE_URL}">{credit_xml}</media:content>', content="<p>Water</p>"
+    )
+
+    assert article.body_html == (
+        "<figure><figcaption>Photo: R&amp;D Desk</figcaption></figure><p>Water</p>"
+    )

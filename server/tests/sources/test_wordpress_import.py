@@ -113,6 +113,16 @@ async def test_skips_only_post_that_site_fails_to_render(site, poll_sources, cli
     assert await list_titles(client) == ["Valid"]
 
 
+async def test_body_starts_with_caption_of_featured_image(site, poll_sources, client):
+    media = {"source_url": f"{site.url}a.jpg", "caption": {"rendered": "<p>Photo: PTI</p>\n"}}
+    site.publish_post(101, _embedded={"wp:featuredmedia": [media]})
+
+    await poll_sources()
+
+    article = await fetch_only_article(client)
+    assert article["bodyHtml"].startswith("<figure><figcaption>Photo: PTI</figcaption></figure>")
+
+
 async def test_imports_featured_image_with_alt_text(site, poll_sources, client):
     media = {"source_url": f"{site.url}uploads/नहर.jpg", "alt_text": "The lock gates"}
     site.publish_post(101, _embedded={"wp:featuredmedia": [media]})

@@ -123,7 +123,7 @@ def _add_mark(element: HtmlElement, context: _Context) -> _Context:
 def _wrap_children(element: HtmlElement, children: list[Node], context: _Context) -> Sequence[Node]:
     """Return what replaces `element`, given its converted `children`."""
     if is_figure(element):
-        return _convert_figure(children)
+        return _convert_figure(element, children)
     if is_figure_caption(element):
         return [Block("figcaption", children)]
     match tag := str(element.tag):
@@ -165,11 +165,12 @@ def _convert_preformatted(element: HtmlElement) -> list[Block]:
     return [Block("pre", [TextRun(text)])] if text else []
 
 
-def _convert_figure(children: list[Node]) -> list[Block]:
-    """Keep `figure` only where it has content and a caption. A caption alone describes nothing."""
+def _convert_figure(element: HtmlElement, children: list[Node]) -> list[Block]:
+    """Keep `figure` only with a caption. The caption of content that was left out is dropped."""
     content = group_into_blocks(exclude_blocks(children, "figcaption"))
     caption = group_compactly(select_blocks(children, "figcaption"))
-    if content and caption:
+    has_only_caption = all(map(is_figure_caption, element))
+    if caption and (content or has_only_caption):
         return [Block("figure", [*content, Block("figcaption", caption)])]
     return content
 

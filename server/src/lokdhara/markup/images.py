@@ -49,9 +49,18 @@ def get_image_description(image: HtmlElement) -> str | None:
     """Return the `alt` text of `image`, or else the caption of its figure."""
     if alt := collapse_whitespace(image.get("alt", "")):
         return alt
-    figure = next(filter(is_figure, image.iterancestors()), None)
-    caption = None if figure is None else next(filter(is_figure_caption, figure), None)
+    caption = find_caption(image)
     return None if caption is None else get_element_text(caption) or None
+
+
+def find_caption(image: HtmlElement) -> HtmlElement | None:
+    """Return the caption of the figure around `image`, unless another image shares it."""
+    figure = next(filter(is_figure, image.iterancestors()), None)
+    if figure is None:
+        return None
+    if any(other is not image and not _is_decoration(other) for other in figure.iter("img")):
+        return None
+    return next(filter(is_figure_caption, figure.iterdescendants()), None)
 
 
 def is_figure(element: HtmlElement) -> bool:

@@ -25,7 +25,8 @@ def normalize_article(
 ) -> ArticleInput:
     """Return `article` with its body sanitised and its lead image selected.
 
-    An article without body content becomes an excerpt whose body is the summary.
+    The body starts with the lead image's caption, which often holds the photo credit.
+    An article without other content becomes an excerpt whose text is the summary.
     `normalize_article_html` describes the two callbacks.
     """
     try:
@@ -40,10 +41,14 @@ def normalize_article(
         raise InvalidFieldError("bodyHtml", str(error)) from error
 
     summary = article.summary or ""
-    changes: dict[str, object] = {"summary": summary, "body_html": body.html}
-    if not body.html:
-        summary_body = normalize_article_html(escape(summary), base_url=article.share_url)
-        changes |= {"body_html": summary_body.html, "is_excerpt": True}
+    text_html = (
+        body.html or normalize_article_html(escape(summary), base_url=article.share_url).html
+    )
+    changes: dict[str, object] = {
+        "summary": summary,
+        "body_html": body.lead_caption_html + text_html,
+        "is_excerpt": article.is_excerpt or not body.html,
+    }
     if body.lead_image is None:
         changes |= {"image_url": None, "image_alt": None}
     elif body.lead_image.url != article.image_url or article.image_alt is None:

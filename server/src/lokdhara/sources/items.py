@@ -3,6 +3,7 @@
 import textwrap
 from dataclasses import dataclass
 from datetime import datetime
+from html import escape
 
 from lokdhara.ids import derive_id
 from lokdhara.markup import html_to_text
@@ -27,6 +28,15 @@ def derive_item_id(*, source_id: str, guid: str) -> str:
 def html_to_short_text(html: str) -> str:
     """Return text for a summary or an image description, whose length must not reject the item."""
     return textwrap.shorten(html_to_text(html), MAX_NOTE_LENGTH, placeholder="…")
+
+
+def build_lead_figure(*, image_url: str | None, caption_html: str) -> str:
+    """Return body HTML from which publishing takes the lead image's caption, or an empty string."""
+    caption = html_to_short_text(caption_html)
+    if image_url is None or not caption:
+        return ""
+    image_html = f'<img src="{escape(image_url)}">'
+    return f"<figure>{image_html}<figcaption>{escape(caption)}</figcaption></figure>"
 
 
 def select_publication_time(source_time: datetime | None, *, now: datetime) -> datetime:

@@ -17,6 +17,7 @@ from lokdhara.sources.feeds.times import parse_feed_time
 from lokdhara.sources.items import (
     ItemContent,
     SourceItem,
+    build_lead_figure,
     html_to_short_text,
     select_publication_time,
 )
@@ -101,6 +102,8 @@ def _build_article(entry: FeedEntry, *, source: Source, published_at: datetime) 
         body_html = entry.summary_html
     else:
         body_html = entry.content_html + entry.summary_html
+    image_url = _find_image_url(entry, fallback_html=entry.content_html + entry.summary_html)
+    body_html += build_lead_figure(image_url=image_url, caption_html=entry.media_credit_html)
     return ArticleInput(
         lang=category.lang,
         category_id=category.id,
@@ -108,7 +111,7 @@ def _build_article(entry: FeedEntry, *, source: Source, published_at: datetime) 
         summary=summary,
         body_html=body_html,
         is_excerpt=not has_content or content_text == summary,
-        image_url=_find_image_url(entry, fallback_html=entry.content_html + entry.summary_html),
+        image_url=image_url,
         image_alt=html_to_short_text(entry.media_description_html),
         share_url=entry.link,
         published_at=published_at,

@@ -26,6 +26,7 @@ class FeedEntry:
     summary_html: str
     content_html: str
     media_description_html: str
+    media_credit_html: str
     time_text: str
     category_labels: list[str]
     attachments: list[Attachment]
@@ -47,6 +48,7 @@ def read_entry(entry: dict[str, Any], *, site_url: str) -> FeedEntry:
         summary_html=remove_summary_footer(_read_html(entry.get("summary_detail"))),
         content_html=remove_content_footer(_read_html(content)),
         media_description_html=_read_text(entry, "media_caption"),
+        media_credit_html=_read_text(entry, "credit"),
         time_text=_read_text(entry, "published") or _read_text(entry, "updated"),
         category_labels=[
             label for tag in entry.get("tags", []) for label in (tag["term"], tag["label"]) if label

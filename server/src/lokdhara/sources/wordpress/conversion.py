@@ -5,9 +5,14 @@ from datetime import datetime
 
 from lokdhara.markup import html_to_text, resolve_http_url
 from lokdhara.publishing import ArticleInput
-from lokdhara.sources.items import SourceItem, html_to_short_text, select_publication_time
+from lokdhara.sources.items import (
+    SourceItem,
+    build_lead_figure,
+    html_to_short_text,
+    select_publication_time,
+)
 from lokdhara.sources.source import Source
-from lokdhara.sources.wordpress.schemas import ListedPost, Post, Term
+from lokdhara.sources.wordpress.schemas import FeaturedMedia, ListedPost, Post, Term
 
 
 def get_revision(post: ListedPost, *, source: Source) -> str:
@@ -18,15 +23,17 @@ def convert_post(
     post: Post, *, source: Source, terms: Mapping[int, Term], now: datetime
 ) -> SourceItem:
     category = source.select_category(_iterate_category_labels(post, terms=terms))
-    image = next(iter(post.featured_media), None)
+    image = next(iter(post.featured_media), FeaturedMedia(source_url=""))
+    image_url = resolve_http_url(image.source_url, base_url=post.link)
+    figure_html = build_lead_figure(image_url=image_url, caption_html=image.caption_html)
     article = ArticleInput(
         lang=category.lang,
         category_id=category.id,
         title=html_to_text(post.title_html),
         summary=html_to_short_text(post.excerpt_html),
-        body_html=post.content_html,
-        image_url=resolve_http_url(image.source_url, base_url=post.link) if image else None,
-        image_alt=html_to_short_text(image.alt_text) if image else None,
+        body_html=post.content_html + figure_html,
+        image_url=image_url,
+        image_alt=html_to_short_text(image.alt_text),
         share_url=post.link,
         published_at=select_publication_time(post.date_gmt, now=now),
     )

@@ -25,6 +25,7 @@ class ListedPost(BaseModel):
 class FeaturedMedia(BaseModel):
     source_url: Text
     alt_text: Text = ""
+    caption_html: Text = Field("", validation_alias=AliasPath("caption", "rendered"))
 
 
 class Post(ListedPost):
