@@ -29,6 +29,9 @@ from lokdhara.sources.config import load_sources_config
 from lokdhara.videos.router import router as videos_router
 from lokdhara.weather.router import router as weather_router
 
+# At Python's default, the garbage collector repeatedly scans the requests in flight.
+GC_ALLOCATION_THRESHOLD = 50_000
+
 ROUTERS = [
     articles_router,
     videos_router,
@@ -56,6 +59,7 @@ def create_app() -> ASGIApp:
     app = build_app(create_resources(settings))
     # A full garbage collection would otherwise scan every imported module and stall all requests.
     gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     return app
 
 
