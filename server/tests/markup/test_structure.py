@@ -1,6 +1,6 @@
 import pytest
 
-from lokdhara.markup import NestingLimitError, normalize_article_html
+from lokdhara.markup import HtmlLimitError, normalize_article_html
 
 
 def normalize_html(html):
@@ -189,7 +189,7 @@ def test_word_breaks_do_not_count_as_nesting():
 
 @pytest.mark.parametrize("depth", [201, 100_000])
 def test_refuses_more_than_200_nesting_levels(depth):
-    with pytest.raises(NestingLimitError, match="200 levels"):
+    with pytest.raises(HtmlLimitError, match="200 levels"):
         normalize_html("<div>" * depth + "Text")
 
 

@@ -180,6 +180,8 @@ async def test_search_finds_edited_body_text(publish_article, client):
         ({"title": " \n"}, "title", "at least 1"),
         ({"title": "x" * 501}, "title", "at most 500"),
         ({"bodyHtml": "<div>" * 201}, "bodyHtml", "200 levels"),
+        ({"bodyHtml": "<p>a" * 100_001}, "bodyHtml", "100000 elements"),
+        ({"bodyHtml": '<img src="/a.jpg">' * 5001}, "bodyHtml", "5000 links, images and embeds"),
         ({"shareUrl": "javascript:alert(1)"}, "shareUrl", "http or https"),
         ({"imageUrl": "data:image/png;base64,AAAA"}, "imageUrl", "http or https"),
         ({"imageUrl": "https://xn--/a.jpg"}, "imageUrl", "valid host"),

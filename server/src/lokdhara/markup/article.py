@@ -41,7 +41,7 @@ def normalize_article_html(
     no copy of it or of its caption. Images for which `check_image_url` is false are left out. Each
     image that stays in the body takes its `src` from `rewrite_image_url`.
 
-    Raises NestingLimitError.
+    Raises HtmlLimitError.
     """
     body = parse_html(html)
     image_urls = {

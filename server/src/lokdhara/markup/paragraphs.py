@@ -1,7 +1,6 @@
 """Grouping of text runs and line breaks into paragraphs."""
 
 from collections.abc import Iterable, Sequence
-from dataclasses import replace
 from itertools import groupby
 
 from lokdhara.markup.nodes import LINE_BREAK, Block, Node, TextRun
@@ -34,6 +33,8 @@ def group_compactly(nodes: Iterable[Node]) -> Sequence[Node]:
 
 def _build_paragraphs(lines: list[list[TextRun]]) -> list[Block]:
     """Join consecutive lines with `br`. An empty line ends a paragraph."""
+    if not any(lines):
+        return []
     paragraphs = []
     for has_text, paragraph_lines in groupby(map(_trim_line, lines), key=bool):
         if has_text:
@@ -50,9 +51,9 @@ def _trim_line(runs: list[TextRun]) -> list[TextRun]:
     for run in runs:
         follows_whitespace = not trimmed or trimmed[-1].text[-1].isspace()
         if text := run.text.lstrip() if follows_whitespace else run.text:
-            trimmed.append(replace(run, text=text))
+            trimmed.append(TextRun(text, run.marks))
     if trimmed:
         last_run = trimmed.pop()
         if text := last_run.text.rstrip():
-            trimmed.append(replace(last_run, text=text))
+            trimmed.append(TextRun(text, last_run.marks))
     return trimmed

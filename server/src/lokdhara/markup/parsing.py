@@ -7,6 +7,9 @@ from lxml import etree
 from lxml.html import HtmlElement
 
 MAX_NESTING_DEPTH = 200
+MAX_ELEMENT_COUNT = 100_000
+# Resolving a URL costs ten times as much as converting an element, and an image is also downloaded.
+MAX_URL_ELEMENT_COUNT = 5_000
 MAX_ICON_PIXELS = 32
 
 # Elements that start a new line in a browser.
@@ -32,19 +35,19 @@ _INTEGER_VALUE = re.compile(r"([0-9]{1,5})(?:px)?")
 _REMOVED_TAG = "removed-element"
 
 
-class NestingLimitError(ValueError):
-    def __init__(self) -> None:
-        super().__init__(f"HTML is nested deeper than the limit of {MAX_NESTING_DEPTH} levels")
+class HtmlLimitError(ValueError):
+    """The HTML exceeds MAX_NESTING_DEPTH, MAX_ELEMENT_COUNT or MAX_URL_ELEMENT_COUNT."""
 
 
 def parse_html(html: str) -> HtmlElement:
     """Return a `body` element with the content of `html`, without scripts and hidden elements.
 
-    Raises NestingLimitError past MAX_NESTING_DEPTH, so callers may recurse over the result.
+    Raises HtmlLimitError, which bounds the callers' recursion depth and CPU time.
     """
     content = _MISPARSED_TAG.sub("", remove_invalid_characters(html))
     parser = lxml.html.HTMLParser(encoding="utf-8", remove_comments=True, remove_pis=True)
     body = lxml.html.document_fromstring(f"<html><body>{content}".encode(), parser=parser)[0]
+    _check_element_counts(body)
     _check_nesting_depth(body)
     _remove_hidden_elements(body)
     return body
@@ -70,12 +73,19 @@ def remove_invalid_characters(text: str) -> str:
     return _INVALID_CHARACTER.sub("", text)
 
 
+def _check_element_counts(body: HtmlElement) -> None:
+    if body.xpath("count(.//*)") > MAX_ELEMENT_COUNT:
+        raise HtmlLimitError(f"HTML has more than {MAX_ELEMENT_COUNT} elements")
+    if sum(1 for _ in body.iter("a", "audio", "iframe", "img", "video")) > MAX_URL_ELEMENT_COUNT:
+        raise HtmlLimitError(f"HTML has more than {MAX_URL_ELEMENT_COUNT} links, images and embeds")
+
+
 def _check_nesting_depth(body: HtmlElement) -> None:
     depth = -1
     for event, _ in etree.iterwalk(body, events=("start", "end")):
         depth += 1 if event == "start" else -1
         if depth > MAX_NESTING_DEPTH:
-            raise NestingLimitError
+            raise HtmlLimitError(f"HTML is nested deeper than {MAX_NESTING_DEPTH} levels")
 
 
 def _remove_hidden_elements(body: HtmlElement) -> None:

@@ -1,7 +1,6 @@
 """Conversion of HTML to plain text."""
 
 import re
-from collections.abc import Iterator
 
 from lxml.html import HtmlElement
 
@@ -29,13 +28,13 @@ def html_to_multiline_text(html: str) -> str:
     Newlines outside any element are kept, because feeds put plain text in HTML fields.
     """
     body = parse_html(_NEWLINE_AFTER_BREAK.sub(r"\1", html))
-    text = "".join(_iterate_text(body, keep_newlines=True))
+    text = _join_text(body, keep_newlines=True)
     lines = [collapse_whitespace(line) for line in text.splitlines()]
     return _BLANK_LINES.sub("\n\n", "\n".join(lines)).strip()
 
 
 def get_element_text(element: HtmlElement) -> str:
-    return collapse_whitespace("".join(_iterate_text(element)))
+    return collapse_whitespace(_join_text(element))
 
 
 def get_emoji_text(image: HtmlElement) -> str | None:
@@ -49,17 +48,16 @@ def collapse_whitespace(text: str) -> str:
     return " ".join(remove_invalid_characters(text).split())
 
 
-def _iterate_text(element: HtmlElement, *, keep_newlines: bool = False) -> Iterator[str]:
+def _join_text(element: HtmlElement, *, keep_newlines: bool = False) -> str:
     newline = "\n" if keep_newlines else " "
-    yield (element.text or "").replace("\n", newline)
+    parts = [(element.text or "").replace("\n", newline)]
     for child in element:
         if child.tag in ("br", "iframe"):
-            yield "\n"
+            parts.append("\n")
         elif child.tag == "img":
-            yield get_emoji_text(child) or " "
+            parts.append(get_emoji_text(child) or " ")
         else:
             separator = "\n\n" if child.tag in BLOCK_LEVEL_TAGS else ""
-            yield separator
-            yield from _iterate_text(child)
-            yield separator
-        yield (child.tail or "").replace("\n", newline)
+            parts += [separator, _join_text(child), separator]
+        parts.append((child.tail or "").replace("\n", newline))
+    return "".join(parts)

@@ -9,7 +9,7 @@ from lokdhara.articles.models import Article
 from lokdhara.content.models import Origin
 from lokdhara.images import IMAGE_PATH_PREFIX
 from lokdhara.images.registry import ImageCollector
-from lokdhara.markup import NestingLimitError, html_to_text, normalize_article_html
+from lokdhara.markup import HtmlLimitError, html_to_text, normalize_article_html
 from lokdhara.publishing.categories import check_category
 from lokdhara.publishing.errors import InvalidFieldError
 from lokdhara.publishing.rows import has_changes, lock_item, save_item
@@ -37,7 +37,7 @@ def normalize_article(
             check_image_url=check_image_url,
             rewrite_image_url=rewrite_image_url,
         )
-    except NestingLimitError as error:
+    except HtmlLimitError as error:
         raise InvalidFieldError("bodyHtml", str(error)) from error
 
     summary = article.summary or ""
@@ -66,11 +66,12 @@ async def upsert_article(
     now: datetime,
 ) -> UpsertResult:
     """Store `article`, without its images outside `image_hosts`. Raises InvalidFieldError."""
+    images = ImageCollector(image_hosts)
+    # Before the first query, so that a PUT holds no pooled connection meanwhile.
+    article, body_text = await asyncio.to_thread(_prepare_article, article, images)
     await check_category(
         session, category_id=article.category_id, section=Article.section, lang=article.lang
     )
-    images = ImageCollector(image_hosts)
-    article, body_text = await asyncio.to_thread(_prepare_article, article, images)
     text_columns = {
         "title": article.title,
         "summary": article.summary,
