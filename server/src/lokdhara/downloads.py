@@ -17,6 +17,10 @@ class DownloadError(Exception):
     """A download failed. The message names the cause and omits the URL, which may hold a token."""
 
 
+class SizeLimitError(DownloadError):
+    """The response body exceeds `max_bytes`."""
+
+
 @dataclass(frozen=True, kw_only=True)
 class Download:
     # The URL after redirects.
@@ -81,7 +85,7 @@ async def _read_response(response: httpx.Response, *, max_bytes: int) -> Downloa
     async for chunk in response.aiter_bytes():
         content += chunk
         if len(content) > max_bytes:
-            raise DownloadError(f"response body exceeds {max_bytes} bytes")
+            raise SizeLimitError(f"response body exceeds {max_bytes} bytes")
     return Download(
         url=str(response.url),
         status_code=response.status_code,

@@ -2,6 +2,7 @@ import pytest
 from sqlalchemy import func, select
 
 from lokdhara.articles.models import Article
+from lokdhara.sources.downloads import MAX_RESPONSE_BYTES
 from tests.sources.api import fetch_only_article, fetch_source_status, list_titles
 from tests.sources.sources_files import build_source_table
 from tests.sources.wordpress_site import WordPressSite, build_error
@@ -107,6 +108,15 @@ async def test_skips_only_post_that_site_fails_to_render(site, poll_sources, cli
     site.publish_post(101)
     site.publish_post(102, title="Valid")
     site.failing_post_ids = {101}
+
+    await poll_sources()
+
+    assert await list_titles(client) == ["Valid"]
+
+
+async def test_skips_only_post_that_exceeds_the_response_limit(site, poll_sources, client):
+    site.publish_post(101, content={"rendered": "A" * MAX_RESPONSE_BYTES})
+    site.publish_post(102, title="Valid")
 
     await poll_sources()
 

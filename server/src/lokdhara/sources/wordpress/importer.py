@@ -5,6 +5,7 @@ from dataclasses import dataclass, field
 from http import HTTPStatus
 
 from lokdhara.articles.models import Article
+from lokdhara.downloads import SizeLimitError
 from lokdhara.resources import Resources
 from lokdhara.sources.errors import InvalidItemError
 from lokdhara.sources.source import Source
@@ -64,6 +65,19 @@ async def _check_anonymous_access(client: WordPressClient, *, public_post_id: in
             raise
 
 
+def _can_be_caused_by_one_post(error: SizeLimitError | WordPressError) -> bool:
+    """One post with pasted base64 images, or one that PHP cannot render, fails its whole batch."""
+    return (
+        isinstance(error, SizeLimitError) or error.status_code == HTTPStatus.INTERNAL_SERVER_ERROR
+    )
+
+
+def _is_retraction(error: SizeLimitError | WordPressError) -> bool:
+    return (
+        isinstance(error, WordPressError) and (error.status_code, error.code) in RETRACTION_ERRORS
+    )
+
+
 @dataclass(frozen=True, kw_only=True)
 class _PostImporter:
     resources: Resources
@@ -75,10 +89,9 @@ class _PostImporter:
     async def import_posts(self, post_ids: Sequence[int]) -> None:
         try:
             documents = await self.client.fetch_posts(post_ids)
-        except WordPressError as error:
-            if error.status_code != HTTPStatus.INTERNAL_SERVER_ERROR:
+        except (SizeLimitError, WordPressError) as error:
+            if not _can_be_caused_by_one_post(error):
                 raise
-            # One post that PHP fails to render fails the whole response.
             for post_id in post_ids:
                 await self.import_or_retract_post(post_id)
         else:
@@ -88,8 +101,8 @@ class _PostImporter:
     async def import_or_retract_post(self, post_id: int) -> None:
         try:
             document = await self.client.fetch_post(post_id)
-        except WordPressError as error:
-            if (error.status_code, error.code) in RETRACTION_ERRORS:
+        except (SizeLimitError, WordPressError) as error:
+            if _is_retraction(error):
                 await retract_item(self.resources, source=self.source, guid=str(post_id))
             else:
                 self.skipped_items.append(create_skipped_item(str(post_id), error))
