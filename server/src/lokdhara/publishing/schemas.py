@@ -47,6 +47,10 @@ def _normalize_image_url(url: str) -> str:
 _SINGLE_LINE = BeforeValidator(_convert_to_single_line)
 _BLANK_TO_NONE = BeforeValidator(_convert_blank_to_none)
 
+CategoryName = Annotated[
+    str, StringConstraints(min_length=1, max_length=MAX_CATEGORY_NAME_LENGTH), _SINGLE_LINE
+]
+CategoryOrder = Annotated[int, Field(ge=0, le=MAX_CATEGORY_ORDER)]
 Title = Annotated[str, StringConstraints(min_length=1, max_length=MAX_TITLE_LENGTH), _SINGLE_LINE]
 Text = Annotated[str, StringConstraints(max_length=MAX_TEXT_LENGTH), CLEAN_TEXT]
 Note = Annotated[str, StringConstraints(max_length=MAX_NOTE_LENGTH), CLEAN_TEXT]
@@ -62,10 +66,8 @@ UpsertOutcome = Literal["created", "updated", "unchanged", "restored"]
 class CategoryInput(ApiModel):
     section: Section
     lang: Language
-    name: Annotated[
-        str, StringConstraints(min_length=1, max_length=MAX_CATEGORY_NAME_LENGTH), _SINGLE_LINE
-    ]
-    order: Annotated[int, Field(ge=0, le=MAX_CATEGORY_ORDER)]
+    name: CategoryName
+    order: CategoryOrder
 
 
 class ArticleInput(ApiModel):

@@ -5,14 +5,15 @@ from collections import Counter
 from collections.abc import Iterable, Iterator
 from functools import cache
 from pathlib import Path
-from typing import Annotated, Any, Literal, NoReturn
+from typing import Any, Literal, NoReturn
 from urllib.parse import urlsplit
 from zoneinfo import ZoneInfo
 
-from pydantic import BaseModel, ConfigDict, Field, StringConstraints, ValidationError
+from pydantic import BaseModel, ConfigDict, ValidationError
 from pydantic_core import ErrorDetails
 
-from lokdhara.schemas import CLEAN_TEXT, HttpUrlText, ItemId, ItemKind, Language, Section
+from lokdhara.publishing.schemas import CategoryName, CategoryOrder
+from lokdhara.schemas import HttpUrlText, ItemId, ItemKind, Language, Section
 from lokdhara.settings import Settings
 
 SECTION_BY_KIND: dict[ItemKind, Section] = {"article": "read", "video": "play"}
@@ -27,8 +28,8 @@ class CategoryConfig(ConfigModel):
     id: ItemId
     section: Section
     lang: Language
-    name: Annotated[str, StringConstraints(min_length=1, max_length=100), CLEAN_TEXT]
-    order: Annotated[int, Field(ge=0, le=1_000_000)] | None = None
+    name: CategoryName
+    order: CategoryOrder | None = None
 
 
 class SourceConfig(ConfigModel):

@@ -9,10 +9,10 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from lokdhara.error_messages import format_error
 from lokdhara.schemas import ApiModel, UtcDatetime, clean_text
 from lokdhara.settings import Settings
 from lokdhara.sources.config import load_sources_config
-from lokdhara.sources.errors import describe_error
 from lokdhara.sources.models import SourceState
 
 MAX_LISTED_SKIPPED_ITEMS = 20
@@ -45,7 +45,7 @@ class PollResult:
 
 def create_skipped_item(reference: str, error: Exception) -> SkippedItem:
     return SkippedItem(
-        reference=_truncate_message(reference), reason=_truncate_message(describe_error(error))
+        reference=_truncate_message(reference), reason=_truncate_message(format_error(error))
     )
 
 

@@ -6,7 +6,7 @@ import httpx
 from pydantic import ValidationError
 
 from lokdhara.downloads import download_url
-from lokdhara.sources.errors import describe_error
+from lokdhara.error_messages import format_error
 from lokdhara.weather.cities import CITIES_BY_ID, City, get_india_date
 from lokdhara.weather.report import MAX_REPORT_DAY_COUNT, WeatherReport
 
@@ -32,7 +32,7 @@ async def fetch_report(
     try:
         report = WeatherReport.model_validate_json(download.content.decode("utf-8-sig"))
     except (ValidationError, UnicodeDecodeError) as error:
-        raise InvalidReportError(describe_error(error)) from error
+        raise InvalidReportError(format_error(error)) from error
 
     # A source that is addressed by coordinates may use ids of its own.
     if report.city_id in CITIES_BY_ID and report.city_id != city.id:

@@ -11,8 +11,9 @@ import httpx
 from pydantic import TypeAdapter, ValidationError
 
 from lokdhara.downloads import Download
+from lokdhara.error_messages import format_error
 from lokdhara.sources.downloads import download_source_url
-from lokdhara.sources.errors import SourceError, describe_error
+from lokdhara.sources.errors import SourceError
 from lokdhara.sources.wordpress.schemas import ErrorResponse, ListedPost, Term
 
 # WordPress's maximum for per_page.
@@ -106,7 +107,7 @@ def _parse_response(download: Download, adapter: TypeAdapter[ValueT]) -> ValueT:
     try:
         return adapter.validate_python(json.loads(download.content))
     except ValidationError as error:
-        raise SourceError(f"not a WordPress REST response: {describe_error(error)}") from error
+        raise SourceError(f"not a WordPress REST response: {format_error(error)}") from error
     except ValueError as error:
         content_type = download.headers.get("Content-Type", "no Content-Type")
         raise SourceError(f"invalid JSON ({content_type}): {error}") from error
