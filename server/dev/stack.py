@@ -13,6 +13,7 @@ from starlette.types import ASGIApp
 
 from dev.apps import create_stand_in_app, wrap_api
 from dev.content.catalog import Catalog
+from dev.content.rankings import create_refill_job
 from dev.content.rendering import render_sources_file
 from dev.content.seeding import seed_content
 from dev.database import prepare_database
@@ -23,7 +24,7 @@ from dev.readiness import wait_for_weather
 from dev.smtp_sink import SmtpSink, serve_smtp
 from dev.weather_source import REPORT_PATH
 from lokdhara.clock import Clock, get_system_time
-from lokdhara.jobs import run_jobs_forever
+from lokdhara.jobs import Job, run_jobs_forever
 from lokdhara.main import build_app
 from lokdhara.resources import Resources, create_resources
 from lokdhara.settings import Settings, load_settings
@@ -54,7 +55,7 @@ async def run_stack(
             serve_smtp(smtp_sink, listeners.smtp_socket),
             serve_http(stand_in_app, listeners.stand_in_socket),
             serve_http(api_app, listeners.api_socket),
-            _run_jobs(resources),
+            _run_jobs(create_jobs(settings), resources),
         ):
             await exit_stack.enter_async_context(service)
         # Runs before the servers stop, so that no delayed request blocks their shutdown.
@@ -62,11 +63,13 @@ async def run_stack(
             exit_stack.callback(app.state.fault_registry.clear_faults)
 
         # Start-up waits only for the stand-ins, not for a source that the environment names.
-        async with _create_api_client(production_app, settings) as client:
-            if settings.sources_file == sources_file:
-                await seed_content(client, catalog)
-            if settings.weather_source_url == listeners.stand_in_url + REPORT_PATH:
-                await wait_for_weather(client, start_time=catalog.start_time)
+        client = await exit_stack.enter_async_context(_create_api_client(production_app, settings))
+        if settings.sources_file == sources_file:
+            await seed_content(client, catalog)
+            refill_job = create_refill_job(client, catalog)
+            await exit_stack.enter_async_context(_run_jobs([refill_job], resources))
+        if settings.weather_source_url == listeners.stand_in_url + REPORT_PATH:
+            await wait_for_weather(client, start_time=catalog.start_time)
         ready_event.set()
         yield
 
@@ -87,8 +90,8 @@ def _load_settings_with_stand_ins(listeners: Listeners, *, sources_file: Path) -
 
 
 @asynccontextmanager
-async def _run_jobs(resources: Resources) -> AsyncIterator[None]:
-    jobs_task = asyncio.create_task(run_jobs_forever(create_jobs(resources.settings), resources))
+async def _run_jobs(jobs: list[Job], resources: Resources) -> AsyncIterator[None]:
+    jobs_task = asyncio.create_task(run_jobs_forever(jobs, resources))
     try:
         yield
     finally:

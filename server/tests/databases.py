@@ -16,10 +16,16 @@ SERVER_URL = make_url(os.environ.get("DATABASE_URL") or "postgresql:///postgres"
 
 
 @asynccontextmanager
-async def create_temporary_database() -> AsyncIterator[str]:
-    """Yield the URL of an empty database on the server of DATABASE_URL, and drop it afterwards."""
+async def create_temporary_database(*, template_url: str | None = None) -> AsyncIterator[str]:
+    """Yield the URL of a new database on the server of DATABASE_URL, and drop it afterwards.
+
+    It is empty, or a copy of the database at `template_url`.
+    """
+    template_name = make_url(template_url).database if template_url else "template0"
     database_name = f"lokdhara_test_{secrets.token_hex(6)}"
-    await _execute_on_server(f"CREATE DATABASE {database_name} TEMPLATE template0 ENCODING 'UTF8'")
+    await _execute_on_server(
+        f"CREATE DATABASE {database_name} TEMPLATE {template_name} ENCODING 'UTF8'"
+    )
     try:
         yield _get_database_url(database_name)
     finally:

@@ -1,7 +1,7 @@
 """One running stack, reached through its real ports."""
 
-import asyncio
 import uuid
+from datetime import datetime
 
 import pytest
 
@@ -13,6 +13,7 @@ from lokdhara.videos.models import Video
 from tests.clock import NOW, FixedClock
 from tests.databases import create_temporary_database
 from tests.dev.stack_client import get_json, list_all_items, start_stack
+from tests.waiting import wait_until
 
 CATALOG = Catalog(base_url="http://content.test", start_time=NOW)
 
@@ -112,6 +113,12 @@ async def test_corrected_article_has_its_note(client):
     assert "The correct figure is four hours." in article["correctionNote"]
 
 
+async def test_corrected_article_has_an_update_time(client):
+    article = await get_article(client, lang="en", slug="desert-solar-park")
+
+    assert datetime.fromisoformat(article["updatedAt"]) == NOW
+
+
 async def test_share_url_opens_the_story(client, lang):
     article = await get_article(client, lang=lang, slug="valley-line")
 
@@ -147,17 +154,9 @@ async def test_feedback_reaches_the_smtp_sink_decoded(client, stand_in_url):
 
     (await client.post("/feedback", json=draft)).raise_for_status()
 
-    (mail,) = await wait_for_mail(client, stand_in_url)
+    (mail,) = await wait_until(lambda: get_json(client, f"{stand_in_url}/_dev/mail"))
     assert mail["replyTo"] == draft["replyEmail"]
     assert draft["message"] in mail["body"]
-
-
-async def wait_for_mail(client, stand_in_url):
-    async with asyncio.timeout(60):
-        while True:
-            if received_mail := await get_json(client, f"{stand_in_url}/_dev/mail"):
-                return received_mail
-            await asyncio.sleep(0.1)
 
 
 async def test_serves_five_forecast_days_for_each_of_eight_cities(client):
