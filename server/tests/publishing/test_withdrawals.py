@@ -1,5 +1,5 @@
 import asyncio
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 import pytest
 from sqlalchemy import delete
@@ -117,6 +117,33 @@ async def test_withdrawal_under_second_embargo_is_announced(publish_client, clie
     await publish_client.delete(PATH)
 
     assert (await client.get("/withdrawals")).json() == [{"kind": "article", "id": "one"}]
+
+
+@pytest.fixture
+async def restore_under_embargo(publish_client):
+    await publish_client.put(PATH, json=build_article())
+    await publish_client.delete(PATH)
+    await publish_client.put(PATH, json=build_article(publishedAt=FUTURE_TIME))
+
+
+@pytest.mark.usefixtures("restore_under_embargo")
+async def test_withdrawal_stays_announced_while_restored_item_is_embargoed(client):
+    assert (await client.get("/withdrawals")).json() == [{"kind": "article", "id": "one"}]
+
+
+@pytest.mark.usefixtures("restore_under_embargo")
+async def test_announcement_ends_with_embargo_of_restored_item(client, clock):
+    clock.now = datetime.fromisoformat(FUTURE_TIME)
+
+    assert (await client.get("/withdrawals")).json() == []
+
+
+async def test_restored_item_can_be_withdrawn_again(publish_client, client):
+    for _ in range(2):
+        await publish_client.put(PATH, json=build_article())
+        await publish_client.delete(PATH)
+
+    assert await get_article_status(client) == 410
 
 
 @pytest.mark.commits

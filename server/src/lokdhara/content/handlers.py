@@ -7,7 +7,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from lokdhara.content.counts import insert_count_event
 from lokdhara.content.models import ContentItem
-from lokdhara.content.queries import SchemaT, find_public_item, is_publicly_withdrawn
+from lokdhara.content.queries import SchemaT, find_public_item
+from lokdhara.content.withdrawals import is_publicly_withdrawn
 from lokdhara.rate_limits import RateLimit
 from lokdhara.resources import Resources
 
@@ -27,7 +28,7 @@ async def require_public_item(
     item = await find_public_item(session, model=model, schema=schema, item_id=item_id, now=now)
     if item is not None:
         return item
-    if await is_publicly_withdrawn(session, kind=model.kind, item_id=item_id):
+    if await is_publicly_withdrawn(session, kind=model.kind, item_id=item_id, now=now):
         raise HTTPException(status.HTTP_410_GONE, f"This {model.kind} was withdrawn")
     raise HTTPException(status.HTTP_404_NOT_FOUND, f"No {model.kind} has this id")
 

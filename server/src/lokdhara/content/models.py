@@ -74,6 +74,8 @@ class Withdrawal(Base):
     was_public: Mapped[bool]
     # True if the item's source retracted it, in which case that source may also restore it.
     is_from_source: Mapped[bool] = mapped_column(default=False)
+    # A restored item's withdrawal is still announced for as long as the item is embargoed.
+    is_lifted: Mapped[bool] = mapped_column(server_default="false")
 
 
 class PastPublication(Base):

@@ -1,7 +1,7 @@
 from fastapi import APIRouter
 
-from lokdhara.content.queries import fetch_recent_withdrawals
 from lokdhara.content.schemas import Withdrawal
+from lokdhara.content.withdrawals import fetch_recent_withdrawals
 from lokdhara.dependencies import NowDependency, ReadSessionDependency
 
 router = APIRouter(tags=["withdrawals"])

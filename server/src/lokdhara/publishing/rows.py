@@ -60,7 +60,9 @@ async def save_item(
         if search_vector is not None:
             values["search_vector"] = search_vector
         # A withdrawal outlives the purge, so a new row can be withdrawn already.
-        withdrawn_at = select(Withdrawal.withdrawn_at).filter_by(kind=model.kind, item_id=item_id)
+        withdrawn_at = select(Withdrawal.withdrawn_at).filter_by(
+            kind=model.kind, item_id=item_id, is_lifted=False
+        )
         await session.execute(
             insert(model)
             .values(id=item_id, withdrawn_at=withdrawn_at.scalar_subquery(), **values)

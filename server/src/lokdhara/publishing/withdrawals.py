@@ -1,7 +1,7 @@
 from datetime import datetime
 from typing import Literal
 
-from sqlalchemy import delete, update
+from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lokdhara.content.kinds import MODELS_BY_KIND
@@ -19,7 +19,7 @@ async def withdraw_item(
     """Hide the item from every public route until `restore_item` lifts the withdrawal."""
     item = await lock_item(session, MODELS_BY_KIND[kind], item_id)
     withdrawal = await session.get(Withdrawal, (kind, item_id), populate_existing=True)
-    if withdrawal is not None:
+    if withdrawal is not None and not withdrawal.is_lifted:
         if origin == "newsroom":
             withdrawal.is_from_source = False
             await session.flush()
@@ -31,13 +31,14 @@ async def withdraw_item(
         item.withdrawn_at = now
     elif not was_public:
         return "unknown"
-    session.add(
+    await session.merge(
         Withdrawal(
             kind=kind,
             item_id=item_id,
             withdrawn_at=now,
             was_public=was_public,
             is_from_source=origin == "source",
+            is_lifted=False,
         )
     )
     await session.flush()
@@ -51,7 +52,11 @@ async def restore_item(
     model = MODELS_BY_KIND[kind]
     # The item is locked first, as in `withdraw_item`, so that the two cannot deadlock.
     await lock_item(session, model, item_id)
-    statement = delete(Withdrawal).filter_by(kind=kind, item_id=item_id)
+    statement = (
+        update(Withdrawal)
+        .filter_by(kind=kind, item_id=item_id, is_lifted=False)
+        .values(is_lifted=True)
+    )
     if origin == "source":
         statement = statement.where(Withdrawal.is_from_source)
     if await session.scalar(statement.returning(Withdrawal.item_id)) is None:
