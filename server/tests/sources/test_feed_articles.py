@@ -17,6 +17,9 @@ def read_article(extra_xml="", **elements):
         ("India&#8217;s <em>R&amp;D</em>", "India’s R&D"),
         ("<![CDATA[India&#8217;s <em>R&amp;D</em>]]>", "India’s R&D"),
         ("India&amp;apos;s R&amp;amp;D", "India's R&D"),
+        ("J&K gets snow", "J&K gets snow"),
+        ("Snow in J&K; M&M-led rally", "Snow in J&K; M&M-led rally"),
+        ("<![CDATA[J&K gets snow]]>", "J&K gets snow"),
         ("Rain &lt; 5 mm", "Rain < 5 mm"),
         ("Rain < 5 mm", "Rain < 5 mm"),
         ("<![CDATA[Rain < 5 mm]]>", "Rain < 5 mm"),
@@ -197,3 +200,9 @@ def test_body_starts_with_photo_credit():
     assert article.body_html == (
         "<figure><figcaption>Photo: R&amp;D Desk</figcaption></figure><p>Water</p>"
     )
+
+
+def test_reads_html_that_is_escaped_inside_cdata():
+    article = read_article(content="&lt;p&gt;Roads &amp;amp; canals&lt;/p&gt;")
+
+    assert article.body_html == "<p>Roads &amp; canals</p>"

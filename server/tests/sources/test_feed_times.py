@@ -14,6 +14,8 @@ def read_time(text, **source_fields):
     "text",
     [
         "Sat, 28 Mar 2020 10:00:00 IST",
+        "Mar 28, 2020 | 10:00 AM IST",
+        "28 Mar 2020, 4.30 am GMT",
         "Sat, 28 Mar 2020 10:00:00 +5:30",
         "Sat, 28 Mar 2020 10:00:00 +530",
         "Sat, 28 Mar 2020 10:00:00 +0530 IST",

@@ -84,10 +84,13 @@ def _unescape_ampersands(text: str) -> str:
 def _read_html(detail: dict[str, str] | None) -> str:
     if not detail:
         return ""
-    if "html" in detail["type"] or MARKUP_PATTERN.search(detail["value"]):
-        return detail["value"]
-    # An entity that remains in plain text was escaped twice by the content system.
-    return html.escape(html.unescape(detail["value"]), quote=False)
+    # Content systems escape twice, which leaves entities in plain text or in place of every tag.
+    value, unescaped_value = detail["value"], html.unescape(detail["value"])
+    if "<" not in value and MARKUP_PATTERN.search(unescaped_value):
+        return unescaped_value
+    if "html" in detail["type"] or MARKUP_PATTERN.search(value):
+        return value
+    return html.escape(unescaped_value, quote=False)
 
 
 def _read_attachments(entry: dict[str, Any], *, base_url: str) -> list[Attachment]:

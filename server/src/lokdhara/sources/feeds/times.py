@@ -41,6 +41,9 @@ REPLACEMENTS = (
     *((re.compile(pattern), month) for month, pattern in HINDI_MONTH_PATTERNS.items()),
     # The weekday is redundant, and is often localised or abbreviated in a non-standard way.
     (re.compile(r"^[^\d\s,]+,"), ""),
+    # dateutil refuses "Jan 9 | 5:49 PM", and drops the minutes of "5.49 PM".
+    (re.compile(r"\|"), " "),
+    (re.compile(r"(?<= )(\d\d?)\.(\d\d)(?= ?[AP]M)", re.IGNORECASE), r"\1:\2"),
     # A comment or a zone name after the offset, as in "+0530 (India)" or "+0530 IST".
     (re.compile(r" *\(.*\)$"), ""),
     (re.compile(r"(\+\d\d?:?\d\d) [A-Z]{3}$"), r"\1"),
