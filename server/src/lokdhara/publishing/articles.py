@@ -1,5 +1,6 @@
 import asyncio
-from collections.abc import Callable, Mapping
+from collections.abc import Callable, Iterator, Mapping
+from contextlib import contextmanager
 from datetime import datetime
 from html import escape
 
@@ -29,7 +30,7 @@ def normalize_article(
     An article without other content becomes an excerpt whose text is the summary.
     `normalize_article_html` describes the two callbacks.
     """
-    try:
+    with _convert_limit_errors():
         body = normalize_article_html(
             article.body_html,
             base_url=article.share_url,
@@ -37,8 +38,6 @@ def normalize_article(
             check_image_url=check_image_url,
             rewrite_image_url=rewrite_image_url,
         )
-    except HtmlLimitError as error:
-        raise InvalidFieldError("bodyHtml", str(error)) from error
 
     summary = article.summary or ""
     text_html = (
@@ -116,7 +115,17 @@ def _prepare_article(article: ArticleInput, images: ImageCollector) -> tuple[Art
         check_image_url=images.check_url,
         rewrite_image_url=lambda url: IMAGE_PATH_PREFIX + images.add_url(url),
     )
-    return normalized_article, html_to_text(normalized_article.body_html)
+    # Normalising adds elements, such as the `p` around bare text, and can thus exceed a limit.
+    with _convert_limit_errors():
+        return normalized_article, html_to_text(normalized_article.body_html)
+
+
+@contextmanager
+def _convert_limit_errors() -> Iterator[None]:
+    try:
+        yield
+    except HtmlLimitError as error:
+        raise InvalidFieldError("bodyHtml", str(error)) from error
 
 
 def _compute_updated_at(
