@@ -72,9 +72,12 @@ async def test_invalid_dev_port_prints_one_line():
 
 
 async def test_sigint_followed_by_sigterm_stops_the_stack_without_output():
+    # An empty SOURCES_FILE skips the sample content, which takes most of the start-up time.
+    environment = {"DEV_PORT": str(find_dev_port()), "SOURCES_FILE": ""}
+
     async with (
         create_temporary_database() as database_url,
-        start_command(DATABASE_URL=database_url, DEV_PORT=str(find_dev_port())) as process,
+        start_command(DATABASE_URL=database_url, **environment) as process,
     ):
         await process.stdout.readuntil(b"The server is ready.\n")
 
