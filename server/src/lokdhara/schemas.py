@@ -46,6 +46,10 @@ def _clean_if_text(value: object) -> object:
     return clean_text(value) if isinstance(value, str) else value
 
 
+def _convert_blank_to_none(value: object) -> object:
+    return None if isinstance(value, str) and not clean_text(value) else value
+
+
 def _check_http_url(url: str) -> str:
     if not is_http_url(url):
         raise ValueError("expected an absolute http or https URL without whitespace")
@@ -61,6 +65,8 @@ def _convert_to_utc(time: datetime) -> datetime:
 # Place it after the length constraints, which then apply to the cleaned text and reach OpenAPI:
 # Annotated[str, StringConstraints(min_length=1, max_length=300), CLEAN_TEXT]
 CLEAN_TEXT = BeforeValidator(_clean_if_text)
+# Forms send an empty string for an optional field that is not filled in.
+BLANK_TO_NONE = BeforeValidator(_convert_blank_to_none)
 
 Language = Literal["en", "hi"]
 Section = Literal["read", "play"]

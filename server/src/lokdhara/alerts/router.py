@@ -8,6 +8,7 @@ from lokdhara.alerts.schemas import Alert, AlertInput, DeviceInput, DeviceToken
 from lokdhara.auth import create_publish_router
 from lokdhara.dependencies import (
     ClientAddressDependency,
+    ItemIdPath,
     NowDependency,
     ReadSessionDependency,
     ResourcesDependency,
@@ -15,7 +16,7 @@ from lokdhara.dependencies import (
 )
 from lokdhara.errors import create_field_error, describe_errors
 from lokdhara.rate_limits import RateLimit
-from lokdhara.schemas import ItemId, Language
+from lokdhara.schemas import Language
 
 # Mobile carriers put many readers behind one address.
 REGISTRATION_RATE_LIMIT = RateLimit(name="POST /devices", max_count=1000, period=timedelta(hours=1))
@@ -53,9 +54,9 @@ async def unregister_device(token: DeviceToken, session: SessionDependency) -> N
     await delete_device(session, token=token)
 
 
-@publish_router.put("/alerts/{alert_id}")
+@publish_router.put("/alerts/{id}")
 async def publish_alert(
-    alert_id: ItemId, alert: AlertInput, session: SessionDependency, now: NowDependency
+    alert_id: ItemIdPath, alert: AlertInput, session: SessionDependency, now: NowDependency
 ) -> Alert:
     """Create or replace an alert. One for an embargoed article is held until the embargo ends."""
     article = await find_alertable_article(session, article_id=alert.article_id, now=now)

@@ -2,7 +2,7 @@ from typing import Annotated, Literal
 
 from pydantic import Field, StringConstraints
 
-from lokdhara.schemas import CLEAN_TEXT, ApiModel, ItemId, Language, UtcDatetime
+from lokdhara.schemas import BLANK_TO_NONE, CLEAN_TEXT, ApiModel, ItemId, Language, UtcDatetime
 
 MAX_ALERT_TITLE_LENGTH = 300
 
@@ -26,8 +26,10 @@ class Alert(ApiModel):
 
 class AlertInput(ApiModel):
     article_id: ItemId
-    title: AlertTitle | None = Field(default=None, description="Default: the article's title.")
-    expires_at: UtcDatetime | None = Field(
+    title: Annotated[AlertTitle | None, BLANK_TO_NONE] = Field(
+        default=None, description="Default: the article's title."
+    )
+    expires_at: Annotated[UtcDatetime | None, BLANK_TO_NONE] = Field(
         default=None,
         description="Default: 6 hours after the alert's publishedAt. A past time cancels it.",
     )

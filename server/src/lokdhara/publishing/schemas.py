@@ -6,6 +6,7 @@ from pydantic import AfterValidator, BeforeValidator, Field, StringConstraints
 
 from lokdhara.markup import collapse_whitespace, resolve_http_url
 from lokdhara.schemas import (
+    BLANK_TO_NONE,
     CLEAN_TEXT,
     ApiModel,
     HttpUrlText,
@@ -28,10 +29,6 @@ def _convert_to_single_line(value: object) -> object:
     return collapse_whitespace(value) if isinstance(value, str) else value
 
 
-def _convert_blank_to_none(value: object) -> object:
-    return None if isinstance(value, str) and not clean_text(value) else value
-
-
 def _encode_spaces(value: object) -> object:
     return clean_text(value).replace(" ", "%20") if isinstance(value, str) else value
 
@@ -45,7 +42,6 @@ def _normalize_image_url(url: str) -> str:
 
 
 _SINGLE_LINE = BeforeValidator(_convert_to_single_line)
-_BLANK_TO_NONE = BeforeValidator(_convert_blank_to_none)
 
 CategoryName = Annotated[
     str, StringConstraints(min_length=1, max_length=MAX_CATEGORY_NAME_LENGTH), _SINGLE_LINE
@@ -57,8 +53,8 @@ Note = Annotated[str, StringConstraints(max_length=MAX_NOTE_LENGTH), CLEAN_TEXT]
 ImageUrl = Annotated[
     HttpUrlText, BeforeValidator(_encode_spaces), AfterValidator(_normalize_image_url)
 ]
-OptionalNote = Annotated[Note | None, _BLANK_TO_NONE]
-OptionalImageUrl = Annotated[ImageUrl | None, _BLANK_TO_NONE]
+OptionalNote = Annotated[Note | None, BLANK_TO_NONE]
+OptionalImageUrl = Annotated[ImageUrl | None, BLANK_TO_NONE]
 
 UpsertOutcome = Literal["created", "updated", "unchanged", "restored"]
 
