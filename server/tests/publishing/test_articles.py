@@ -181,6 +181,7 @@ async def test_search_finds_edited_body_text(publish_article, client):
         ({"title": "x" * 501}, "title", "at most 500"),
         ({"bodyHtml": "<div>" * 201}, "bodyHtml", "200 levels"),
         ({"bodyHtml": "<blockquote>" * 200 + "Rain"}, "bodyHtml", "200 levels"),
+        ({"bodyHtml": "a\n\n" * 100_002}, "bodyHtml", "100000 elements"),
         ({"bodyHtml": "<p>a" * 100_001}, "bodyHtml", "100000 elements"),
         ({"bodyHtml": '<img src="/a.jpg">' * 5001}, "bodyHtml", "5000 links, images and embeds"),
         ({"shareUrl": "javascript:alert(1)"}, "shareUrl", "http or https"),

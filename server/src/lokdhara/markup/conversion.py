@@ -19,6 +19,7 @@ from lokdhara.markup.nodes import (
 )
 from lokdhara.markup.paragraphs import group_compactly, group_into_blocks
 from lokdhara.markup.parsing import (
+    BLANK_LINE,
     BLOCK_LEVEL_TAGS,
     get_integer_attribute,
     remove_invalid_characters,
@@ -40,7 +41,6 @@ _MARK_TAGS = {
 _COLLAPSIBLE_WHITESPACE = re.compile(r"\s{2,}|[^\S\xa0]")
 # Word processors join whole sentences with no-break spaces, which cannot wrap on a phone.
 _NO_BREAK_CHAIN = re.compile(r"\xa0(?:\S+\xa0)+")
-_BLANK_LINE = re.compile(r"\n[^\S\n]*\n")
 
 
 @dataclass(frozen=True)
@@ -64,7 +64,7 @@ def convert_body(
 
 def _convert_bare_text(text: str | None, context: _Context) -> list[Node]:
     """Convert text outside any element, where a blank line separates paragraphs."""
-    first_part, *other_parts = _BLANK_LINE.split(text or "")
+    first_part, *other_parts = BLANK_LINE.split(text or "")
     nodes = _convert_text(first_part, context)
     for part in other_parts:
         nodes += [LINE_BREAK, LINE_BREAK, *_convert_text(part, context)]

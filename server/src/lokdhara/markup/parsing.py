@@ -8,10 +8,12 @@ from lxml.html import HtmlElement
 
 MAX_NESTING_DEPTH = 200
 MAX_ELEMENT_COUNT = 100_000
-# Resolving a URL costs ten times as much as converting an element, and an image is also downloaded.
+# Lower, because resolving a URL is slow and each image is also downloaded.
 MAX_URL_ELEMENT_COUNT = 5_000
 MAX_ICON_PIXELS = 32
 
+# Separates paragraphs in text outside any element.
+BLANK_LINE = re.compile(r"\n[^\S\n]*\n")
 # Elements that start a new line in a browser.
 BLOCK_LEVEL_TAGS = frozenset(
     {"address", "article", "aside", "center", "details", "div", "fieldset", "footer", "header"}
@@ -74,7 +76,10 @@ def remove_invalid_characters(text: str) -> str:
 
 
 def _check_element_counts(body: HtmlElement) -> None:
-    if body.xpath("count(.//*)") > MAX_ELEMENT_COUNT:
+    bare_paragraph_count = sum(
+        len(BLANK_LINE.findall(text.strip())) for text in body.xpath("text()")
+    )
+    if body.xpath("count(.//*)") + bare_paragraph_count > MAX_ELEMENT_COUNT:
         raise HtmlLimitError(f"HTML has more than {MAX_ELEMENT_COUNT} elements")
     if sum(1 for _ in body.iter("a", "audio", "iframe", "img", "video")) > MAX_URL_ELEMENT_COUNT:
         raise HtmlLimitError(f"HTML has more than {MAX_URL_ELEMENT_COUNT} links, images and embeds")
