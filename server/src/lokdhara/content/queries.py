@@ -13,17 +13,15 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from lokdhara.categories.models import Category
-from lokdhara.content import schemas
 from lokdhara.content.cursors import Cursor, format_cursor
-from lokdhara.content.models import ContentItem, ItemCount, Withdrawal
+from lokdhara.content.models import ContentItem, ItemCount
 from lokdhara.content.schemas import ListItem
 from lokdhara.database import NOW_PARAMETER
 from lokdhara.images import IMAGE_PATH_PREFIX
-from lokdhara.schemas import ItemKind, Language, Page
+from lokdhara.schemas import Language, Page
 
 PAGE_SIZE = 20
 RANKING_SIZE = 10
-WITHDRAWAL_LIST_PERIOD = timedelta(days=30)
 
 SchemaT = TypeVar("SchemaT", bound=ListItem)
 ItemSelect = Select[*tuple[Any, ...]]
@@ -122,23 +120,6 @@ async def find_public_item(
     statement = _select_item(model, schema)
     items = await _fetch_items(session, statement, schema=schema, item_id=item_id, now=now)
     return items[0] if items else None
-
-
-async def is_publicly_withdrawn(session: AsyncSession, *, kind: ItemKind, item_id: str) -> bool:
-    """Return whether the item was withdrawn after it had been public."""
-    statement = select(Withdrawal.was_public).filter_by(kind=kind, item_id=item_id)
-    return bool(await session.scalar(statement))
-
-
-async def fetch_recent_withdrawals(
-    session: AsyncSession, *, now: datetime
-) -> list[schemas.Withdrawal]:
-    rows = await session.execute(
-        select(Withdrawal.kind, Withdrawal.item_id)
-        .where(Withdrawal.was_public, Withdrawal.withdrawn_at >= now - WITHDRAWAL_LIST_PERIOD)
-        .order_by(Withdrawal.withdrawn_at.desc(), Withdrawal.item_id)
-    )
-    return [schemas.Withdrawal(kind=kind, id=item_id) for kind, item_id in rows]
 
 
 @cache
