@@ -64,6 +64,14 @@ it('treats an HTML reply with status 200 as a network failure', async () => {
   await expect(api.GET('/health')).rejects.toThrow(NetworkError);
 });
 
+it('retries a read whose body was cut short', async () => {
+  const bodies = ['[{"title":"Monso', '[{"title":"Monsoon"}]'];
+  const headers = { 'Content-Type': 'application/json' };
+  const api = createApiClient(API_URL, async () => new Response(bodies.shift(), { headers }));
+
+  expect(await getData(api.GET('/most-read'))).toEqual([{ title: 'Monsoon' }]);
+});
+
 it('reports an HTTP error as an answer', async () => {
   const { api } = createClient();
   const listener = jest.fn();

@@ -19,7 +19,20 @@ export async function sendRequest(fetchFunction: FetchFunction, request: Request
   if (reply.status === 200 && !contentType?.startsWith('application/json')) {
     throw new NetworkError(`${operation} returned Content-Type ${contentType}, expected JSON`);
   }
+  if (reply.status === 200 && !isCompleteJson(reply.text)) {
+    throw new NetworkError(`${operation} ended after ${reply.text.length} characters of its body`);
+  }
   return reply;
+}
+
+/** On Android, `response.text()` resolves with a partial body after a disconnect or an abort. */
+function isCompleteJson(text: string): boolean {
+  try {
+    JSON.parse(text);
+    return true;
+  } catch {
+    return false;
+  }
 }
 
 /** REQUEST_TIMEOUT_MS covers the body too: on 2G a reply can stall after its headers. */
