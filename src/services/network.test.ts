@@ -1,4 +1,4 @@
-import { DeviceEventEmitter } from 'react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { createDeviceNetwork } from './network';
 
@@ -71,6 +71,38 @@ it('sees a change of generation whose event was missed', async () => {
   setNativeState('CELLULAR', '4g');
 
   expect((await network.getState()).is2g).toBe(false);
+});
+
+describe('when Android reports a lost network that a query still returns', () => {
+  let network;
+
+  beforeEach(() => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    setNativeState('WIFI');
+    network = createDeviceNetwork();
+    network.addChangeListener(jest.fn());
+    expoNetwork.emit('onNetworkStateChanged', { isConnected: false });
+  });
+
+  afterEach(() => {
+    jest.replaceProperty(Platform, 'OS', 'ios');
+  });
+
+  it('follows the event', async () => {
+    expect((await network.getState()).isConnected).toBe(false);
+  });
+
+  it('follows the query again after 1 s', async () => {
+    await jest.advanceTimersByTimeAsync(1_000);
+
+    expect((await network.getState()).isConnected).toBe(true);
+  });
+
+  it('follows the query again after a reconnection event', async () => {
+    expoNetwork.emit('onNetworkStateChanged', { isConnected: true });
+
+    expect((await network.getState()).isConnected).toBe(true);
+  });
 });
 
 it('sends no reachability request', async () => {

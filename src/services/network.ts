@@ -1,5 +1,6 @@
 import * as NetInfo from '@react-native-community/netinfo';
 import { addNetworkStateListener, getNetworkStateAsync, NetworkStateType } from 'expo-network';
+import { Platform } from 'react-native';
 
 import type { ConnectionType } from '@/domain/image-policy';
 
@@ -20,13 +21,20 @@ const CONNECTION_TYPES: Partial<Record<NetworkStateType, ConnectionType>> = {
   [NetworkStateType.CELLULAR]: 'cellular',
 };
 
+/** For a moment after its `isConnected: false` event, Android 13 still returns the lost network. */
+const LOST_NETWORK_DELAY_MS = 1_000;
+
 /** expo-network never reports the cellular generation, so that alone comes from netinfo. */
 export function createDeviceNetwork(): NetworkService {
   // By default netinfo polls a Google address on iOS.
   NetInfo.configure({ reachabilityShouldRun: () => false });
+  let disconnectedAt: number | null = null;
 
   return {
     async getState() {
+      if (disconnectedAt !== null && Date.now() - disconnectedAt < LOST_NETWORK_DELAY_MS) {
+        return { isConnected: false, type: 'other', is2g: false };
+      }
       const state = await getNetworkStateAsync();
       return {
         isConnected: state.isConnected ?? true,
@@ -35,7 +43,10 @@ export function createDeviceNetwork(): NetworkService {
       };
     },
     addChangeListener(listener) {
-      const subscription = addNetworkStateListener(() => listener());
+      const subscription = addNetworkStateListener(({ isConnected }) => {
+        disconnectedAt = Platform.OS === 'android' && isConnected === false ? Date.now() : null;
+        listener();
+      });
       const removeNetInfoListener = NetInfo.addEventListener(() => listener());
       return () => {
         subscription.remove();
