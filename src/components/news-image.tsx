@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useTranslation } from '@/locales/use-translation';
-import { recordImageTransfer } from '@/stores/connection';
+import { startTransferMeter, type TransferMeter } from '@/stores/transfer-meter';
 import { IMAGE_ASPECT_RATIO, spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/use-theme';
 
@@ -47,14 +47,11 @@ export function NewsImageView({
   style,
 }: NewsImageViewProps) {
   const { colors } = useTheme();
-  const transferRef = useRef({ startTime: 0, byteCount: 0 });
+  const meterRef = useRef<TransferMeter>(null);
   const uri = image.remoteUrl ?? image.localUri;
 
   function handleLoad({ cacheType }: ImageLoadEventData) {
-    const { startTime, byteCount } = transferRef.current;
-    if (image.remoteUrl && cacheType === 'none' && byteCount > 0) {
-      recordImageTransfer({ byteCount, durationMs: Date.now() - startTime });
-    }
+    if (image.remoteUrl && cacheType === 'none') meterRef.current?.recordCompletion();
     image.handleLoad();
     onLoad?.();
   }
@@ -76,11 +73,9 @@ export function NewsImageView({
           cachePolicy={image.remoteUrl ? 'memory-disk' : 'memory'}
           transition={image.localUri ? 0 : FADE_DURATION_MS}
           onLoadStart={() => {
-            transferRef.current = { startTime: Date.now(), byteCount: 0 };
+            meterRef.current = startTransferMeter();
           }}
-          onProgress={({ loaded }) => {
-            transferRef.current.byteCount = loaded;
-          }}
+          onProgress={({ loaded }) => meterRef.current?.recordProgress(loaded)}
           onLoad={handleLoad}
           onError={image.handleError}
           style={StyleSheet.absoluteFill}

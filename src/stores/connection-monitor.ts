@@ -37,6 +37,7 @@ export function startConnectionMonitor({
   const timer = setInterval(checkConnection, CHECK_INTERVAL_MS);
   const removeNetworkListener = network.addChangeListener(() => void refreshNetworkState(network));
   const appStateSubscription = AppState.addEventListener('change', (status) => {
+    useConnection.setState({ appStateChangedAt: Date.now() });
     if (status === 'active') void refreshNetworkState(network);
   });
   const removeOutcomeListener = api.addOutcomeListener(({ isAnswered }) => {

@@ -11,6 +11,8 @@ export type ConnectionState = NetworkState & {
   isApiReachable: boolean;
   /** When an image last showed a slow link, in epoch milliseconds. */
   slowMeasuredAt: number | null;
+  /** When the app last entered or left the foreground, in epoch milliseconds. */
+  appStateChangedAt: number;
 };
 
 export const useConnection = create<ConnectionState>(() => ({
@@ -19,6 +21,7 @@ export const useConnection = create<ConnectionState>(() => ({
   is2g: false,
   isApiReachable: true,
   slowMeasuredAt: null,
+  appStateChangedAt: 0,
 }));
 
 export function selectIsOnline(state: ConnectionState): boolean {
@@ -48,6 +51,8 @@ export function useShouldLoadImages(): boolean {
 }
 
 export function recordImageTransfer(transfer: Transfer): void {
+  // The system pauses image downloads in the background, and that time is not the link's.
+  if (Date.now() - transfer.durationMs < useConnection.getState().appStateChangedAt) return;
   const speed = classifyTransfer(transfer);
   if (speed === 'unknown') return;
   useConnection.setState({ slowMeasuredAt: speed === 'slow' ? Date.now() : null });

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createArticle, MINUTE_MS } from '@/dev/testing/factories';
 import { API_URL } from '@/dev/testing/fake-server';
-import { advanceTime, renderApp } from '@/dev/testing/render-app';
+import { advanceTime, renderApp, setAppState } from '@/dev/testing/render-app';
 import { getImageUris } from '@/dev/testing/screen-queries';
 import { createTestServices } from '@/dev/testing/test-services';
 import { updateSettings } from '@/stores/settings';
@@ -30,6 +30,10 @@ async function loadLeadImage({ byteCount, durationMs }) {
   const [image] = screen.getAllByTestId('news-image');
   fireEvent(image, 'loadStart');
   await advanceTime(durationMs);
+  finishImage(image, byteCount);
+}
+
+function finishImage(image, byteCount) {
   fireEvent(image, 'progress', { nativeEvent: { loaded: byteCount, total: byteCount } });
   fireEvent(image, 'load', {
     nativeEvent: { cacheType: 'none', source: { width: 960, height: 540 } },
@@ -97,6 +101,32 @@ it('withholds further images after one has loaded slowly', async () => {
   await loadLeadImage({ byteCount: 100_000, durationMs: 4_000 });
 
   expect(getImageUris()).toEqual([`${LEAD_URL}?width=960`]);
+});
+
+it('counts the bytes of parallel images in a measurement', async () => {
+  await renderRead('4g');
+  const [leadImage, thumbnail] = screen.getAllByTestId('news-image');
+  fireEvent(leadImage, 'loadStart');
+  fireEvent(thumbnail, 'loadStart');
+  await advanceTime(2_500);
+  fireEvent(leadImage, 'progress', { nativeEvent: { loaded: 90_000, total: 120_000 } });
+
+  finishImage(thumbnail, 15_000);
+
+  expect(getImageUris()).toHaveLength(2);
+});
+
+it('does not measure a download that the background has paused', async () => {
+  await renderRead('4g');
+  const [leadImage] = screen.getAllByTestId('news-image');
+  fireEvent(leadImage, 'loadStart');
+  await setAppState('background');
+  await advanceTime(20_000);
+  await setAppState('active');
+
+  finishImage(leadImage, 100_000);
+
+  expect(getImageUris()).toHaveLength(2);
 });
 
 it('loads images again a few minutes after a slow measurement', async () => {
