@@ -6,6 +6,7 @@ module.exports = {
   slug: expo.slug,
   version: expo.version,
   scheme: expo.scheme,
+  android: { package: expo.android.package },
   orientation: expo.orientation,
   userInterfaceStyle: expo.userInterfaceStyle,
   icon: `../${expo.icon}`,
