@@ -1,4 +1,5 @@
 import { createApiClient } from '@/api/client';
+import type { AccessibilityService } from '@/services/accessibility';
 import type { AppearanceService } from '@/services/appearance';
 import type { EmbedViewProps } from '@/services/embed-view';
 import type { GalleryService } from '@/services/gallery';
@@ -17,6 +18,7 @@ export function createBrowserServices(apiUrl: string): Omit<Services, 'push'> {
   handleMouseDrags();
   handlePlayRejections();
   return {
+    accessibility,
     api: createApiClient(apiUrl),
     appearance,
     files: browserFiles,
@@ -28,6 +30,12 @@ export function createBrowserServices(apiUrl: string): Omit<Services, 'push'> {
     Pager: BrowserPager,
   };
 }
+
+/** A page cannot detect a screen reader, and its `status` regions are announced without a call. */
+const accessibility: AccessibilityService = {
+  announceMessage() {},
+  getDisplayDuration: async (defaultDurationMs) => defaultDurationMs,
+};
 
 const appearance: AppearanceService = {
   setColorScheme(scheme) {

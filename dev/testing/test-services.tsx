@@ -6,6 +6,7 @@ import { DevicePager } from '@/services/pager';
 import type { Services } from '@/services/services';
 
 import { FakePushService } from '../FakePushService';
+
 import { FakeFiles } from './fake-files';
 import { FakeNetwork } from './fake-network';
 import { createFakePlayback } from './fake-playback';
@@ -14,6 +15,10 @@ import { API_URL, FakeServer } from './fake-server';
 export function createTestServices() {
   const server = new FakeServer();
   const services = {
+    accessibility: {
+      announceMessage: jest.fn(),
+      getDisplayDuration: jest.fn(async (defaultDurationMs: number) => defaultDurationMs),
+    },
     api: createApiClient(API_URL, server.fetch),
     appearance: { setColorScheme: jest.fn(), setWindowColor: jest.fn() },
     files: new FakeFiles(),

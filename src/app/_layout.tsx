@@ -12,6 +12,9 @@ export { CrashScreen as ErrorBoundary } from '@/features/shell/fallback-screens'
 /** The tabs stay under a deep-linked screen, so Back leads to Read. */
 export const unstable_settings = { anchor: '(tabs)' };
 
+/** iOS 26 goes back on a right swipe anywhere, which competes with the pager and the seek bar. */
+const EDGE_SWIPE_OPTIONS = { fullScreenGestureEnabled: false };
+
 export default function RootLayout() {
   useRadioPlayer();
   useWithdrawalSync();
@@ -20,9 +23,12 @@ export default function RootLayout() {
     <SystemTheme>
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="article/[id]" options={EDGE_SWIPE_OPTIONS} />
+        <Stack.Screen name="video/[id]" options={EDGE_SWIPE_OPTIONS} />
+        {/* Not a modal presentation, which iOS draws above AlertHost and ToastHost. */}
         <Stack.Screen
           name="alert-explanation"
-          options={{ presentation: 'fullScreenModal', animation: 'slide_from_bottom' }}
+          options={{ animation: 'slide_from_bottom', gestureEnabled: false }}
         />
       </Stack>
       <AlertHost />

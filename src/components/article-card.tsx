@@ -13,6 +13,7 @@ import { type CardAction, ImageCard } from './image-card';
 import { MetadataLine } from './metadata-line';
 import { NewsImageView } from './news-image';
 import { Skeleton, SkeletonBlock, SkeletonLine } from './skeleton';
+import { useIsLargeText } from './use-is-large-text';
 import { useNewsImage } from './use-news-image';
 import { usePageWidth } from './use-page-width';
 
@@ -42,6 +43,7 @@ export function ArticleCard({
   const { colors } = useTheme();
   const { contentWidth } = usePageWidth();
   const now = useNow();
+  const isStacked = useIsLargeText();
   const isDimmed = useIsArticleOpened(article.id) && dimsWhenOpened;
   const imageWidth = isLead ? contentWidth : getThumbnailWidth(contentWidth);
   const image = useNewsImage({
@@ -60,7 +62,12 @@ export function ArticleCard({
       style={
         isLead
           ? [styles.lead, { backgroundColor: colors.surface }]
-          : [styles.row, styles.divider, { borderBottomColor: colors.border }]
+          : [
+              styles.row,
+              isStacked && styles.stackedRow,
+              styles.divider,
+              { borderBottomColor: colors.border },
+            ]
       }
     >
       {article.imageUrl && (
@@ -72,7 +79,7 @@ export function ArticleCard({
           style={!isLead && styles.thumbnail}
         />
       )}
-      <View style={isLead ? styles.leadText : styles.rowText}>
+      <View style={isLead ? styles.leadText : [styles.rowText, isStacked && styles.stackedText]}>
         <AppText
           variant={isLead ? 'leadHeadline' : 'headline'}
           color={isDimmed ? 'textOpened' : 'textPrimary'}
@@ -138,6 +145,8 @@ const styles = StyleSheet.create({
   },
   divider: { borderBottomWidth: StyleSheet.hairlineWidth },
   rowText: { flex: 1, gap: spacing.xs },
+  stackedRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  stackedText: { minWidth: '100%' },
   thumbnail: { borderRadius: radii.card },
   skeletonText: { gap: spacing.md },
 });

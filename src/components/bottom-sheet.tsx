@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
@@ -22,9 +23,11 @@ export function BottomSheet({ title, isOpen, onClose, children }: BottomSheetPro
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  // A Modal is a window of its own, and would cover a screen that an alert or a link opens.
+  const isFocused = useIsFocused();
   return (
     <Modal
-      visible={isOpen}
+      visible={isOpen && isFocused}
       aria-label={title}
       transparent
       statusBarTranslucent

@@ -10,7 +10,7 @@ import { useTheme } from '@/theme/use-theme';
 
 import { AppText } from './app-text';
 import { SkeletonBlock } from './skeleton';
-import { Touchable } from './touchable';
+import { TabButton } from './tab-button';
 
 type CategoryStripProps = {
   section: Category['section'];
@@ -47,11 +47,9 @@ export function CategoryStrip({ section, allLabel, categoryId, onChange }: Categ
           {[{ id: null, name: allLabel }, ...categories].map(({ id, name }) => {
             const isSelected = id === categoryId;
             return (
-              <Touchable
+              <TabButton
                 key={id}
-                role="tab"
-                aria-selected={isSelected}
-                hasHaptic
+                isSelected={isSelected}
                 onPress={() => selectCategory(id)}
                 onLayout={({ nativeEvent }) => chipOffsetsRef.current.set(id, nativeEvent.layout.x)}
                 style={styles.target}
@@ -66,7 +64,7 @@ export function CategoryStrip({ section, allLabel, categoryId, onChange }: Categ
                     {name}
                   </AppText>
                 </View>
-              </Touchable>
+              </TabButton>
             );
           })}
           {isLoading &&

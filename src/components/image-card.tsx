@@ -14,6 +14,9 @@ type ImageCardProps = TouchableProps & {
   actions?: CardAction[];
 };
 
+/** A touch that starts a scroll is cancelled within this time, so the card does not flash. */
+const PRESS_FEEDBACK_DELAY_MS = 80;
+
 /** A card with a picture as one focus stop. Loading a withheld picture is one of its actions. */
 export function ImageCard({ labelParts, image, actions = [], ...props }: ImageCardProps) {
   const { t } = useTranslation();
@@ -30,6 +33,7 @@ export function ImageCard({ labelParts, image, actions = [], ...props }: ImageCa
       onAccessibilityAction={({ nativeEvent }) =>
         allActions.find(({ name }) => name === nativeEvent.actionName)?.onPress()
       }
+      unstable_pressDelay={PRESS_FEEDBACK_DELAY_MS}
       {...props}
     />
   );

@@ -11,7 +11,7 @@ export function MetadataLine({ categoryName, detail }: { categoryName: string; d
       <AppText variant="tag" color="accentText">
         {categoryName}
       </AppText>
-      <AppText variant="caption" color="textSecondary">
+      <AppText aria-hidden variant="caption" color="textSecondary">
         ·
       </AppText>
       <AppText variant="caption" color="textSecondary">

@@ -1,9 +1,10 @@
 import Slider from '@react-native-community/slider';
-import { selectionAsync } from 'expo-haptics';
 import { StyleSheet, View } from 'react-native';
 
 import { READER_FONTS, type ReaderFont, TEXT_SIZE_PT } from '@/domain/settings';
 import { useTranslation } from '@/locales/use-translation';
+import { playSelectionHaptic } from '@/services/haptics';
+import { useServices } from '@/services/services';
 import { updateSettings, useSettings } from '@/stores/settings';
 import { PAGE_MARGIN, radii, spacing, TOUCH_TARGET_SIZE } from '@/theme/metrics';
 import { READER_FONT_FAMILIES, useAreReaderFontsSettled } from '@/theme/reader-fonts';
@@ -83,13 +84,16 @@ function FontOption({ font }: { font: ReaderFont }) {
 function TextSizeControl() {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { accessibility } = useServices();
   const textSizePt = useSettings((settings) => settings.textSizePt);
   const { minimum, maximum, step } = TEXT_SIZE_PT;
 
   function setTextSize(sizePt: number) {
     if (sizePt === textSizePt) return;
-    void selectionAsync();
+    playSelectionHaptic();
     updateSettings({ textSizePt: sizePt });
+    // The native slider speaks a percentage, and the step buttons speak nothing.
+    accessibility.announceMessage(`${t('common.textSettings.sizeLabel')} ${sizePt}`);
   }
 
   return (

@@ -4,6 +4,7 @@ import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTranslation } from '@/locales/use-translation';
+import { useServices } from '@/services/services';
 import { useSaveFailures } from '@/stores/save-failures';
 import { hideToast, showToast, useToast } from '@/stores/toast';
 import { useToastOffset } from '@/stores/toast-offset';
@@ -20,7 +21,7 @@ import { useTheme } from '@/theme/use-theme';
 
 import { AppText } from './app-text';
 import { Touchable } from './touchable';
-import { useAnnouncement } from './use-announcement';
+import { useDismissTimer } from './use-dismiss-timer';
 
 const DURATION_MS = 3_000;
 const DURATION_WITH_ACTION_MS = 8_000;
@@ -29,18 +30,18 @@ const DURATION_WITH_ACTION_MS = 8_000;
 export function ToastHost() {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { accessibility } = useServices();
   const insets = useSafeAreaInsets();
   const toast = useToast((state) => state.toast);
   const offset = useToastOffset((state) => state.offset);
-  useAnnouncement(toast?.message);
+  useDismissTimer(toast, toast?.action ? DURATION_WITH_ACTION_MS : DURATION_MS, hideToast);
 
   useEffect(() => useSaveFailures.subscribe(() => showToast(t('common.saveFailed'))), [t]);
 
+  // Not useAnnouncement: a toast that repeats the previous one's message is spoken too.
   useEffect(() => {
-    if (!toast) return;
-    const timer = setTimeout(hideToast, toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [toast]);
+    if (toast) accessibility.announceMessage(toast.message);
+  }, [accessibility, toast]);
 
   function handleAction() {
     hideToast();

@@ -1,4 +1,3 @@
-import { selectionAsync } from 'expo-haptics';
 import {
   Pressable,
   type PressableProps,
@@ -6,6 +5,9 @@ import {
   StyleSheet,
   type ViewStyle,
 } from 'react-native';
+
+import { containsDevanagari } from '@/domain/language';
+import { playSelectionHaptic } from '@/services/haptics';
 
 export type TouchableProps = Omit<PressableProps, 'style' | 'onPress'> & {
   onPress: () => void;
@@ -23,13 +25,14 @@ export function Touchable({
   ...props
 }: TouchableProps) {
   function handlePress() {
-    if (hasHaptic) void selectionAsync();
+    if (hasHaptic) playSelectionHaptic();
     onPress();
   }
 
   return (
     <Pressable
       role={role}
+      accessibilityLanguage={containsDevanagari(props['aria-label'] ?? '') ? 'hi' : undefined}
       onPress={handlePress}
       style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
       {...props}

@@ -5,7 +5,7 @@ import { useTheme } from '@/theme/use-theme';
 
 import { AppText } from './app-text';
 import type { SelectionProps } from './segmented-control';
-import { Touchable } from './touchable';
+import { TabButton } from './tab-button';
 
 export function UnderlinedTabs<Value extends string>({
   options,
@@ -18,11 +18,9 @@ export function UnderlinedTabs<Value extends string>({
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Touchable
+          <TabButton
             key={option.value}
-            role="tab"
-            aria-selected={isSelected}
-            hasHaptic
+            isSelected={isSelected}
             onPress={() => onChange(option.value)}
             style={styles.tab}
           >
@@ -36,7 +34,7 @@ export function UnderlinedTabs<Value extends string>({
             {isSelected && (
               <View style={[styles.indicator, { backgroundColor: colors.textPrimary }]} />
             )}
-          </Touchable>
+          </TabButton>
         );
       })}
     </View>

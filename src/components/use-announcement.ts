@@ -1,9 +1,11 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+
+import { useServices } from '@/services/services';
 
 /** Has the screen reader speak `message` when it appears or changes. iOS has no live regions. */
 export function useAnnouncement(message: string | undefined): void {
+  const { accessibility } = useServices();
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+    if (message) accessibility.announceMessage(message);
+  }, [accessibility, message]);
 }

@@ -10,6 +10,7 @@ import { useTheme } from '@/theme/use-theme';
 import { AppText } from './app-text';
 import { type CardAction, ImageCard } from './image-card';
 import { Skeleton, SkeletonBlock, SkeletonLine } from './skeleton';
+import { useIsLargeText } from './use-is-large-text';
 import { useNewsImage } from './use-news-image';
 import { usePageWidth } from './use-page-width';
 import { getVideoLabel } from './video-label';
@@ -30,6 +31,7 @@ export function VideoRow({ video, onPress, detail, actions }: VideoRowProps) {
   const { lang } = useTranslation();
   const { colors } = useTheme();
   const now = useNow();
+  const isStacked = useIsLargeText();
   const width = useThumbnailWidth();
   const image = useNewsImage({ url: video.thumbUrl, usage: 'thumbnail', width });
   const detailText = detail ?? formatDay(video.publishedAt, lang, now);
@@ -40,10 +42,15 @@ export function VideoRow({ video, onPress, detail, actions }: VideoRowProps) {
       image={image}
       actions={actions}
       onPress={() => onPress(video)}
-      style={[styles.row, styles.divider, { borderBottomColor: colors.border }]}
+      style={[
+        styles.row,
+        isStacked && styles.stackedRow,
+        styles.divider,
+        { borderBottomColor: colors.border },
+      ]}
     >
       <VideoThumbnail video={video} image={image} width={width} />
-      <View style={styles.text}>
+      <View style={[styles.text, isStacked && styles.stackedText]}>
         <AppText variant="bodyStrong">{video.title}</AppText>
         <AppText variant="caption" color="textSecondary">
           {detailText}
@@ -91,5 +98,7 @@ const styles = StyleSheet.create({
   },
   divider: { borderBottomWidth: StyleSheet.hairlineWidth },
   text: { flex: 1, gap: spacing.xs },
+  stackedRow: { flexWrap: 'wrap', gap: spacing.sm },
+  stackedText: { minWidth: '100%' },
   skeletonText: { gap: spacing.md, paddingTop: spacing.xs },
 });

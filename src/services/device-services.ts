@@ -1,5 +1,6 @@
 import { createApiClient } from '@/api/client';
 
+import { deviceAccessibility } from './accessibility';
 import { deviceAppearance } from './appearance';
 import { DeviceEmbedView } from './embed-view';
 import { deviceFiles } from './files';
@@ -13,6 +14,7 @@ import type { Services } from './services';
 /** Each entry point adds its own `push`: importing expo-notifications fails in Expo Go. */
 export function createDeviceServices(apiUrl: string): Omit<Services, 'push'> {
   return {
+    accessibility: deviceAccessibility,
     api: createApiClient(apiUrl),
     appearance: deviceAppearance,
     files: deviceFiles,

@@ -2,6 +2,7 @@ import { type ComponentType, createContext, use } from 'react';
 
 import type { ApiClient } from '@/api/client';
 
+import type { AccessibilityService } from './accessibility';
 import type { AppearanceService } from './appearance';
 import type { EmbedViewProps } from './embed-view';
 import type { FileService } from './files';
@@ -14,6 +15,7 @@ import type { PushService } from './push/push-service';
 
 /** The app's interfaces to the phone and the server. An entry point supplies them. */
 export type Services = {
+  accessibility: AccessibilityService;
   api: ApiClient;
   appearance: AppearanceService;
   files: FileService;

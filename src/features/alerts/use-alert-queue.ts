@@ -1,5 +1,6 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 
+import { useDismissTimer } from '@/components/use-dismiss-timer';
 import type { PushNotification } from '@/services/push/push-service';
 import { useServices } from '@/services/services';
 import { useWithdrawals } from '@/stores/withdrawals';
@@ -21,12 +22,7 @@ export function useAlertQueue(): AlertQueue {
     [push],
   );
 
-  const handleTimeout = useEffectEvent(dismissAlert);
-  useEffect(() => {
-    if (!alert) return;
-    const timer = setTimeout(() => handleTimeout(), DISPLAY_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [alert]);
+  useDismissTimer(alert, DISPLAY_DURATION_MS, dismissAlert);
 
   return { alert, dismissAlert };
 }

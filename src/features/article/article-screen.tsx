@@ -34,7 +34,7 @@ export function ArticleScreen({
   isFromList: boolean;
 }) {
   const { t } = useTranslation();
-  const { Pager, playback } = useServices();
+  const { accessibility, Pager, playback } = useServices();
   const { pages, index, setIndex, hasMore, hasLoadFailed, loadMore } = useSwipeOrder(
     articleId,
     isFromList,
@@ -61,6 +61,13 @@ export function ArticleScreen({
     if (edge === 'start' || !hasMore) return showToast(t('article.noMore'));
     showToast(t(hasLoadFailed ? 'common.list.article.olderFailed' : 'common.loading'));
     loadMore();
+  }
+
+  // The screen reader's focus stays on the pressed button, so the new headline is announced.
+  function openPage(pageIndex: number) {
+    setIndex(pageIndex);
+    const title = pages[pageIndex]?.listItem?.title;
+    if (title) accessibility.announceMessage(title);
   }
 
   return (
@@ -100,8 +107,8 @@ export function ArticleScreen({
         <ArticleFooter
           nextTitle={pages[index + 1]?.listItem?.title}
           hasMore={hasMore}
-          onPrevious={() => (index > 0 ? setIndex(index - 1) : handleOverscroll('start'))}
-          onNext={() => (index < pages.length - 1 ? setIndex(index + 1) : handleOverscroll('end'))}
+          onPrevious={() => (index > 0 ? openPage(index - 1) : handleOverscroll('start'))}
+          onNext={() => (index < pages.length - 1 ? openPage(index + 1) : handleOverscroll('end'))}
         />
       )}
     </ScreenFrame>

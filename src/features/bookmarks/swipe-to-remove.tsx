@@ -1,4 +1,3 @@
-import { selectionAsync } from 'expo-haptics';
 import { type ReactNode, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -6,6 +5,7 @@ import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/R
 import { AppText } from '@/components/app-text';
 import { Icon } from '@/components/icon';
 import { useTranslation } from '@/locales/use-translation';
+import { playSelectionHaptic } from '@/services/haptics';
 import { spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/use-theme';
 
@@ -23,7 +23,7 @@ export function SwipeToRemove({ onRemove, children }: SwipeToRemoveProps) {
   const swipeableRef = useRef<SwipeableMethods>(null);
 
   async function handleSwipe() {
-    void selectionAsync();
+    playSelectionHaptic();
     if (!(await onRemove())) swipeableRef.current?.close();
   }
 

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { Icon } from '@/components/icon';
+import { useIsLargeText } from '@/components/use-is-large-text';
 import { formatDate } from '@/locales/format-time';
 import { useTranslation } from '@/locales/use-translation';
 import { useServices } from '@/services/services';
@@ -22,13 +23,14 @@ export function DraftRow({ draft }: { draft: FeedbackDraft }) {
   const { colors } = useTheme();
   const { api } = useServices();
   const now = useNow();
+  const isLargeText = useIsLargeText();
   const { status, icon, background, color } = useDraftStatus(draft);
 
   return (
     <View style={[styles.row, { borderBottomColor: colors.border }]}>
-      <View accessible style={styles.summary}>
+      <View accessible style={isLargeText ? styles.stackedSummary : styles.summary}>
         <Icon name={icon} size={ICON_SIZE} />
-        <View style={styles.text}>
+        <View style={!isLargeText && styles.text}>
           <AppText numberOfLines={2}>{draft.message}</AppText>
           <AppText variant="caption" color="textSecondary">
             {status === 'sent' || status === 'sending'
@@ -63,6 +65,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: StyleSheet.hairlineWidth,
   },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  stackedSummary: { alignItems: 'flex-start', gap: spacing.sm },
   text: { flex: 1 },
   badge: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs, borderRadius: radii.pill },
   retry: { alignSelf: 'flex-start', marginLeft: ICON_SIZE + spacing.md },

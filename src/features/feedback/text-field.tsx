@@ -4,7 +4,6 @@ import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { useAnnouncement } from '@/components/use-announcement';
-import { containsDevanagari } from '@/domain/language';
 import { radii, spacing, TOUCH_TARGET_SIZE } from '@/theme/metrics';
 import { getTextStyle } from '@/theme/typography';
 import { useTheme } from '@/theme/use-theme';
@@ -59,7 +58,6 @@ export function TextField({
         cursorColor={colors.primary}
         style={[
           styles.input,
-          getTextStyle('body', containsDevanagari(value)),
           { color: colors.textPrimary, backgroundColor: colors.surface, borderColor: colors.track },
           isFocused && { borderColor: colors.primary },
           error && { borderColor: colors.errorText },
@@ -90,6 +88,8 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     borderWidth: 1,
     borderRadius: radii.card,
+    // No lineHeight: iOS draws a single-line input that has one off centre.
+    fontSize: getTextStyle('body', false).fontSize,
     // The border shows the focus.
     outlineWidth: 0,
     outlineStyle: 'solid',

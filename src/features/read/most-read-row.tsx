@@ -4,6 +4,7 @@ import { AppText } from '@/components/app-text';
 import { openArticle } from '@/components/open-article';
 import { SkeletonBlock } from '@/components/skeleton';
 import { Touchable } from '@/components/touchable';
+import { useIsLargeText } from '@/components/use-is-large-text';
 import { usePageWidth } from '@/components/use-page-width';
 import type { Language } from '@/domain/language';
 import { useTranslation } from '@/locales/use-translation';
@@ -23,6 +24,7 @@ export function MostReadRow({ lang, isFrozen }: { lang: Language; isFrozen: bool
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { items, isPending } = useMostRead(lang, isFrozen);
+  const isLargeText = useIsLargeText();
   const width = Math.min(
     CARD_WIDTH * useWindowDimensions().fontScale,
     usePageWidth().contentWidth - PAGE_MARGIN,
@@ -54,7 +56,11 @@ export function MostReadRow({ lang, isFrozen }: { lang: Language; isFrozen: bool
             <AppText variant="title" color="accentText">
               {index + 1}
             </AppText>
-            <AppText variant="bodyStrong" numberOfLines={MAXIMUM_LINE_COUNT} style={styles.title}>
+            <AppText
+              variant="bodyStrong"
+              numberOfLines={isLargeText ? undefined : MAXIMUM_LINE_COUNT}
+              style={styles.title}
+            >
               {article.title}
             </AppText>
           </Touchable>

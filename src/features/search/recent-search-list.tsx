@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Icon } from '@/components/icon';
@@ -27,6 +27,8 @@ export function RecentSearchList({ kind, onSelect }: RecentSearchListProps) {
   }
 
   function clearQueries() {
+    // The keyboard would cover the toast's Undo.
+    Keyboard.dismiss();
     setRecentSearches(kind, []);
     showToast(t('search.recent.cleared'), {
       label: t('common.undo'),

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { createArticles } from '@/dev/testing/factories';
 import { renderApp, restartApp } from '@/dev/testing/render-app';
@@ -97,6 +98,15 @@ it('clears every recent search from storage', async () => {
 
   await restartApp({ services, initialUrl });
   expect(getRecentSearches()).toEqual([]);
+});
+
+it('dismisses the keyboard, which would cover Undo, when searches are cleared', async () => {
+  await renderWithRecentSearches(['rain']);
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  await pressControl('Clear all');
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });
 
 it('restores cleared searches on Undo', async () => {

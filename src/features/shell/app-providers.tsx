@@ -1,7 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { loadAsync as loadFonts } from 'expo-font';
-import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { type ReactNode, useEffect, useLayoutEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
@@ -36,7 +35,6 @@ export function AppProviders({ services, children }: { services: Services; child
       startRefetchTriggers(queryClient),
       startStorageCleanup(services),
     ];
-    hideSplashScreen();
     // useAreReaderFontsSettled tries again after a failure.
     loadFonts(READER_FONT_ASSETS).catch(() => undefined);
     return () => stopFunctions.forEach((stop) => stop());

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { NavigationBar } from 'expo-navigation-bar';
 
 import { createArticles } from '@/dev/testing/factories';
 import { renderApp, restartApp } from '@/dev/testing/render-app';
@@ -16,6 +17,15 @@ it('never applies the light theme during a launch with night mode on', async () 
   await restartApp({ services });
 
   expect(services.appearance.setWindowColor.mock.calls).toEqual([[darkColors.background]]);
+});
+
+it("gives Android's navigation bar light buttons in night mode", async () => {
+  const { services } = createTestServices();
+  await renderApp({ services });
+
+  act(() => updateSettings({ nightMode: 'on' }));
+
+  expect(screen.UNSAFE_getByType(NavigationBar).props.style).toBe('light');
 });
 
 it('leads from an unknown route to Read', async () => {

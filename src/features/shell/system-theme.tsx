@@ -1,6 +1,8 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactNode, useLayoutEffect } from 'react';
+import { type ReactNode, useEffect, useLayoutEffect } from 'react';
 
 import { useServices } from '@/services/services';
 import { useSettings } from '@/stores/settings';
@@ -19,7 +21,10 @@ export function SystemTheme({ children }: { children: ReactNode }) {
     [appearance, nightMode],
   );
   useLayoutEffect(() => appearance.setWindowColor(colors.background), [appearance, colors]);
+  // The router draws nothing until it has the safe area, so an earlier call shows a blank window.
+  useEffect(() => hideSplashScreen(), []);
 
+  const barStyle = isDark ? 'light' : 'dark';
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
   const navigationColors = {
     ...baseTheme.colors,
@@ -28,7 +33,8 @@ export function SystemTheme({ children }: { children: ReactNode }) {
   };
   return (
     <ThemeProvider value={{ ...baseTheme, colors: navigationColors }}>
-      <StatusBar style={isDark ? 'light' : 'dark'} />
+      <StatusBar style={barStyle} />
+      <NavigationBar style={barStyle} />
       {children}
     </ThemeProvider>
   );

@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Icon, type IconName } from '@/components/icon';
-import { Touchable } from '@/components/touchable';
+import { TabButton } from '@/components/tab-button';
 import { type TranslationKey, useTranslation } from '@/locales/use-translation';
+import { useRefresh } from '@/queries/use-refresh';
 import { pageColumn, TAB_BAR_HEIGHT } from '@/theme/metrics';
 import { BAR_FONT_SCALE_LIMIT } from '@/theme/typography';
 import { useTheme } from '@/theme/use-theme';
@@ -34,9 +35,14 @@ const TABS: Tab[] = [
   { routeName: 'more', labelKey: 'common.tabs.more', icon: 'menu-outline', selectedIcon: 'menu' },
 ];
 
+/** The tabs with pull to refresh, which a screen reader offers as an action of the selected tab. */
+const REFRESHABLE_ROUTE_NAMES = ['index', 'play', 'weather'];
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { refresh } = useRefresh();
+  const refreshActions = [{ name: 'refresh', label: t('common.list.refresh') }];
 
   function selectTab(routeName: string) {
     const target = state.routes.find((route) => route.name === routeName)?.key;
@@ -59,13 +65,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       <View role="tablist" style={styles.tabs}>
         {TABS.map(({ routeName, labelKey, icon, selectedIcon }) => {
           const isSelected = state.routes[state.index]?.name === routeName;
+          const isRefreshable = isSelected && REFRESHABLE_ROUTE_NAMES.includes(routeName);
           const color = isSelected ? 'textPrimary' : 'textSecondary';
           return (
-            <Touchable
+            <TabButton
               key={routeName}
-              role="tab"
-              aria-selected={isSelected}
-              hasHaptic
+              isSelected={isSelected}
+              accessibilityActions={isRefreshable ? refreshActions : []}
+              onAccessibilityAction={refresh}
               onPress={() => selectTab(routeName)}
               style={styles.tab}
             >
@@ -78,7 +85,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               >
                 {t(labelKey)}
               </AppText>
-            </Touchable>
+            </TabButton>
           );
         })}
       </View>

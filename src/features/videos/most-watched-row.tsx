@@ -5,6 +5,7 @@ import { AppText } from '@/components/app-text';
 import { ImageCard } from '@/components/image-card';
 import { openVideo } from '@/components/open-video';
 import { SkeletonBlock, SkeletonLine } from '@/components/skeleton';
+import { useIsLargeText } from '@/components/use-is-large-text';
 import { useNewsImage } from '@/components/use-news-image';
 import { usePageWidth } from '@/components/use-page-width';
 import { getVideoLabel } from '@/components/video-label';
@@ -57,6 +58,7 @@ function RankedCard({ video, rank }: { video: VideoListItem; rank: number }) {
   const { t, lang } = useTranslation();
   const { colors } = useTheme();
   const { width, titleHeight } = useCardSize();
+  const isLargeText = useIsLargeText();
   const image = useNewsImage({ url: video.thumbUrl, usage: 'thumbnail', width });
   return (
     <ImageCard
@@ -73,7 +75,7 @@ function RankedCard({ video, rank }: { video: VideoListItem; rank: number }) {
       </View>
       <AppText
         variant="bodyStrong"
-        numberOfLines={TITLE_LINE_COUNT}
+        numberOfLines={isLargeText ? undefined : TITLE_LINE_COUNT}
         style={{ minHeight: titleHeight }}
       >
         {video.title}

@@ -1,10 +1,10 @@
-import { selectionAsync } from 'expo-haptics';
 import { router } from 'expo-router';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Touchable } from '@/components/touchable';
 import { useTranslation } from '@/locales/use-translation';
+import { playSelectionHaptic } from '@/services/haptics';
 import { useNow } from '@/stores/clock';
 import { spacing } from '@/theme/metrics';
 import { BAR_FONT_SCALE_LIMIT } from '@/theme/typography';
@@ -57,7 +57,7 @@ export function CityCard({ city }: { city: CityWeather }) {
         router.push({ pathname: '/weather/[cityId]', params: { cityId: city.cityId } })
       }
       onLongPress={() => {
-        void selectionAsync();
+        playSelectionHaptic();
         togglePin();
       }}
     >

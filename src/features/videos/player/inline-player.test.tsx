@@ -120,9 +120,12 @@ describe('controls', () => {
     expect(screen.getByRole('button', { name: 'Play video' })).toBeOnTheScreen();
   });
 
-  it('stay once a screen reader has opened them', async () => {
+  it.each([
+    ['TalkBack', 'accessibilityAction'],
+    ['VoiceOver', 'accessibilityTap'],
+  ])('stay once %s has opened them', async (_, eventName) => {
     await advanceTime(3_000);
-    fireEvent(screen.getByRole('button', { name: 'Show player controls' }), 'accessibilityAction', {
+    fireEvent(screen.getByRole('button', { name: 'Show player controls' }), eventName, {
       nativeEvent: { actionName: 'activate' },
     });
 
@@ -172,11 +175,11 @@ describe('seeking', () => {
   });
 
   it('steps by 10 s for a screen reader', () => {
-    fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
       nativeEvent: { actionName: 'increment' },
     });
 
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
       text: '30 seconds of 3 minutes 12 seconds',
     });
   });
@@ -184,7 +187,7 @@ describe('seeking', () => {
   it("prefers the stream's duration to the published one", () => {
     emitStatus({ durationSec: 240 });
 
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ max: 240 });
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ max: 240 });
   });
 });
 

@@ -12,6 +12,7 @@ import { BAR_FONT_SCALE_LIMIT } from '@/theme/typography';
 import { useTheme } from '@/theme/use-theme';
 
 import { MediaScrim } from '../media-scrim';
+
 import { SEEK_STEP_SEC, SeekBar } from './seek-bar';
 import { useControlsVisibility } from './use-controls-visibility';
 import type { VideoPlayback } from './use-video-playback';
@@ -39,8 +40,10 @@ export function PlayerControls({ playback }: { playback: VideoPlayback }) {
       {!visibility.isVisible && (
         <Touchable
           aria-label={t('videos.player.showControls')}
-          accessibilityActions={[{ name: 'activate' }]}
+          // TalkBack sends the `activate` action, and VoiceOver the accessibility tap.
+          accessibilityActions={[{ name: 'activate', label: t('videos.player.showControls') }]}
           onAccessibilityAction={visibility.pinControls}
+          onAccessibilityTap={visibility.pinControls}
           onPress={visibility.showControls}
           style={StyleSheet.absoluteFill}
         />

@@ -45,7 +45,8 @@ export function SeekBar({ positionSec, durationSec, onSeek, onDragChange }: Seek
   return (
     <View
       accessible
-      role="slider"
+      // `role="slider"` sets no iOS trait, so VoiceOver could not adjust the position.
+      accessibilityRole="adjustable"
       aria-label={t('videos.player.position')}
       aria-valuemin={0}
       aria-valuemax={Math.floor(durationSec)}
@@ -54,7 +55,10 @@ export function SeekBar({ positionSec, durationSec, onSeek, onDragChange }: Seek
         position: formatSpokenDuration(positionSec, lang),
         duration: formatSpokenDuration(durationSec, lang),
       })}
-      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+      accessibilityActions={[
+        { name: 'increment', label: t('videos.player.forward', { secondCount: SEEK_STEP_SEC }) },
+        { name: 'decrement', label: t('videos.player.back', { secondCount: SEEK_STEP_SEC }) },
+      ]}
       onAccessibilityAction={handleAccessibilityAction}
       style={styles.bar}
     >
