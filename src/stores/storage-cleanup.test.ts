@@ -38,6 +38,15 @@ async function runCleanup(services) {
   stopCleanup();
 }
 
+it('removes the cache entries whose files a restored backup lacks', async () => {
+  const { services, files } = await createFilledStorage();
+  await files.deleteFile('articles/old.json');
+
+  await runCleanup(services);
+
+  expect(getCachedIds()).toEqual(['recent']);
+});
+
 describe('the purge', () => {
   it("removes the articles that are older than 15 days by the server's clock", async () => {
     const { server, services, files } = await createFilledStorage();

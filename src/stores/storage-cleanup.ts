@@ -50,13 +50,28 @@ export function deleteUnusedFiles(files: FileService): Promise<boolean> {
   });
 }
 
+/** A restored backup has the cache's index but not its files. */
+function removeEntriesWithoutFile(files: FileService): Promise<boolean> {
+  return enqueueWrite(async () => {
+    const paths = new Set(await files.listFiles(ARTICLE_DIRECTORY));
+    const { entries } = useArticleCache.getState();
+    const keptEntries = entries.filter(({ id }) => paths.has(getArticlePath(id)));
+    return (
+      keptEntries.length === entries.length || useArticleCache.saveState({ entries: keptEntries })
+    );
+  });
+}
+
 /**
  * Recovers bookmarks, deletes unused files, and purges expired articles whenever the API answers.
  * The purge takes its time from the reply: the phone's clock may be wrong. Returns the stop function.
  */
 export function startStorageCleanup({ api, files }: Pick<Services, 'api' | 'files'>): () => void {
   void recoverBookmarks(files);
-  const timer = setTimeout(() => void deleteUnusedFiles(files), CLEANUP_DELAY_MS);
+  const timer = setTimeout(async () => {
+    await removeEntriesWithoutFile(files);
+    await deleteUnusedFiles(files);
+  }, CLEANUP_DELAY_MS);
 
   const removeOutcomeListener = api.addOutcomeListener((outcome) => {
     if (!outcome.isAnswered || outcome.serverTime === null) return;
