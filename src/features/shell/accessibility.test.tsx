@@ -98,9 +98,9 @@ describe('the system text scale', () => {
   ])('of %d limits a most-read headline to %s lines', async (fontScale, expectedLineCount) => {
     setFontScale(fontScale);
 
-    await renderRead({ articles: createArticles(1), mostRead: [createArticle({ id: "top" })] });
+    await renderRead({ articles: createArticles(1), mostRead: [createArticle({ id: 'top' })] });
 
-    expect(screen.getByText("Headline top").props.numberOfLines).toBe(expectedLineCount);
+    expect(screen.getByText('Headline top').props.numberOfLines).toBe(expectedLineCount);
   });
 
   it('of 2 moves a headline under its thumbnail', async () => {
