@@ -14,7 +14,10 @@ async function submitBugReport(page) {
 }
 
 async function fetchMailContaining(request, text) {
-  const response = await request.get(`${STAND_IN_URL}/_dev/mail`, { failOnStatusCode: true });
+  const response = await request.get(`${STAND_IN_URL}/_dev/mail`, {
+    failOnStatusCode: true,
+    maxRetries: 2,
+  });
   return (await response.json()).filter(({ body }) => body.includes(text));
 }
 

@@ -4,9 +4,11 @@ import { API_URL, PUBLISH_TOKEN, STAND_IN_URL } from './environment';
 
 type Fault = { pathPrefix: string; delayMs?: number; status?: number };
 
+/** `maxRetries` covers only ECONNRESET: the server may close an idle connection as it is reused. */
+const REQUEST_OPTIONS = { failOnStatusCode: true, maxRetries: 2 };
 const PUBLISH_OPTIONS = {
+  ...REQUEST_OPTIONS,
   headers: { Authorization: `Bearer ${PUBLISH_TOKEN}` },
-  failOnStatusCode: true,
 };
 
 /** The server side of a test: public routes, publish routes and fault switches. */
@@ -16,7 +18,7 @@ export class Newsroom {
   constructor(private readonly request: APIRequestContext) {}
 
   async getJson<Body>(path: string): Promise<Body> {
-    const response = await this.request.get(API_URL + path, { failOnStatusCode: true });
+    const response = await this.request.get(API_URL + path, REQUEST_OPTIONS);
     return response.json();
   }
 
@@ -31,12 +33,12 @@ export class Newsroom {
   }
 
   async setFault(fault: Fault, serverUrl = API_URL): Promise<void> {
-    await this.request.put(`${serverUrl}/_dev/faults`, { data: fault, failOnStatusCode: true });
+    await this.request.put(`${serverUrl}/_dev/faults`, { ...REQUEST_OPTIONS, data: fault });
   }
 
   async clearFaults(): Promise<void> {
     for (const serverUrl of [API_URL, STAND_IN_URL])
-      await this.request.delete(`${serverUrl}/_dev/faults`);
+      await this.request.delete(`${serverUrl}/_dev/faults`, REQUEST_OPTIONS);
   }
 
   async undoChanges(): Promise<void> {
