@@ -47,6 +47,8 @@ dayjs.updateLocale('hi', {
     dd: '%d दिन',
   },
   meridiem: getHindiDayPeriod,
+  // Newspapers write these with an anusvara; dayjs has the older सितम्बर, नवम्बर and दिसम्बर.
+  months: 'जनवरी फ़रवरी मार्च अप्रैल मई जून जुलाई अगस्त सितंबर अक्टूबर नवंबर दिसंबर'.split(' '),
 });
 
 const TIME_FORMATS: Record<Language, string> = { en: 'h:mm a', hi: 'A h:mm' };

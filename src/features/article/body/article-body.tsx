@@ -34,6 +34,9 @@ const ENGINE_PROPS = {
   ignoredStyles: [],
 } satisfies Partial<RenderHTMLProps>;
 
+/** The reader fonts leave room for vowel signs below the line, so their letters sit high in it. */
+const BULLET_PROPS = { markerBoxStyle: { top: -2 } };
+
 type ArticleBodyProps = { html: string; lang: Language };
 
 export function ArticleBody({ html, lang }: ArticleBodyProps) {
@@ -51,7 +54,7 @@ export function ArticleBody({ html, lang }: ArticleBodyProps) {
       contentWidth={contentWidth}
       defaultTextProps={{ accessibilityLanguage: lang }}
       renderers={RENDERERS}
-      renderersProps={{ a: { onPress: (_event, href) => openLink(href) } }}
+      renderersProps={{ ul: BULLET_PROPS, a: { onPress: (_event, href) => openLink(href) } }}
     />
   );
 }
