@@ -19,9 +19,11 @@ def group_into_blocks(nodes: Iterable[Node]) -> list[Block]:
         elif node is LINE_BREAK:
             lines.append([])
         else:
-            blocks += _build_paragraphs(lines)
+            # Every enclosing element groups these blocks again, so this case must be cheap.
+            if lines[0] or len(lines) > 1:
+                blocks += _build_paragraphs(lines)
+                lines = [[]]
             blocks += group_into_blocks(node.children) if node.tag in _DEPENDENT_TAGS else [node]
-            lines = [[]]
     return blocks + _build_paragraphs(lines)
 
 
@@ -33,8 +35,6 @@ def group_compactly(nodes: Iterable[Node]) -> Sequence[Node]:
 
 def _build_paragraphs(lines: list[list[TextRun]]) -> list[Block]:
     """Join consecutive lines with `br`. An empty line ends a paragraph."""
-    if not any(lines):
-        return []
     paragraphs = []
     for has_text, paragraph_lines in groupby(map(_trim_line, lines), key=bool):
         if has_text:
