@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { radii, spacing, TOUCH_TARGET_SIZE } from '@/theme/metrics';
+import { spacing, TOUCH_TARGET_SIZE } from '@/theme/metrics';
 import { BAR_FONT_SCALE_LIMIT } from '@/theme/typography';
 import { useTheme } from '@/theme/use-theme';
 
@@ -75,9 +75,19 @@ export function SegmentedControl<Value extends string>({
 const TRACK_PADDING = 3;
 const COMPACT_INSET = 6;
 
+/** A pill around one line. A larger radius would clip the corners of a label that has wrapped. */
+const CORNER_RADIUS = TOUCH_TARGET_SIZE / 2;
+
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', minHeight: TOUCH_TARGET_SIZE, paddingHorizontal: TRACK_PADDING },
-  track: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, borderRadius: radii.pill },
+  track: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    borderRadius: CORNER_RADIUS,
+  },
   compactTrack: { top: COMPACT_INSET, bottom: COMPACT_INSET },
   target: { flexGrow: 1, flexShrink: 1, minWidth: '28%', paddingVertical: TRACK_PADDING },
   compactTarget: { minWidth: TOUCH_TARGET_SIZE, paddingVertical: COMPACT_INSET + TRACK_PADDING },
@@ -85,7 +95,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'center',
     paddingHorizontal: spacing.sm,
-    borderRadius: radii.pill,
+    borderRadius: CORNER_RADIUS,
     overflow: 'hidden',
   },
   label: { textAlign: 'center' },

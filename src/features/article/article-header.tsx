@@ -18,6 +18,9 @@ type ArticleHeaderProps = {
   onListen: (article: Article) => void;
 };
 
+/** Keeps a long word on one line at 320 dp, and the headline larger than a body at 200%. */
+const HEADLINE_FONT_SCALE_LIMIT = 1.6;
+
 export function ArticleHeader({ listItem, article, onListen }: ArticleHeaderProps) {
   const { t, lang } = useTranslation();
   const { colors } = useTheme();
@@ -32,6 +35,7 @@ export function ArticleHeader({ listItem, article, onListen }: ArticleHeaderProp
       </AppText>
       <Text
         role="heading"
+        maxFontSizeMultiplier={HEADLINE_FONT_SCALE_LIMIT}
         accessibilityLanguage={listItem.lang}
         style={[typography.headline, { color: colors.textPrimary }]}
       >

@@ -50,7 +50,7 @@ export function DraftRow({ draft }: { draft: FeedbackDraft }) {
           icon="refresh"
           label={t('common.retry')}
           onPress={() => retryDraft(api, draft.id)}
-          style={styles.retry}
+          style={!isLargeText && styles.retry}
         />
       )}
     </View>
