@@ -1,11 +1,11 @@
-import { skipToken, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { PixelRatio } from 'react-native';
 
 import { chooseRenditionWidth, type ImageUsage } from '@/domain/image-policy';
+import { useLocalImage } from '@/queries/use-local-image';
 import { useServices } from '@/services/services';
 import { useIsOnline, useIsSlowNetwork, useShouldLoadImages } from '@/stores/connection';
-import { findLocalImage, getRenditionUrl } from '@/stores/stored-images';
+import { getRenditionUrl } from '@/stores/stored-images';
 
 export type NewsImageSource = {
   /** A root-relative `imageUrl` or `thumbUrl` from the API. */
@@ -47,14 +47,7 @@ export function useNewsImage({ url, usage, width }: NewsImageSource): NewsImageS
   // A download that a lost connection has ended is tried again on reconnect.
   if (!isOnline && events.hasFailed) setEvents({ ...events, hasFailed: false });
 
-  const { data: localImage, isPending } = useQuery({
-    queryKey: ['local-image', url, usage],
-    queryFn: url === null ? skipToken : () => findLocalImage(services, url),
-    // Each mount looks again, and no refresh swaps the source of an image on screen.
-    staleTime: 'static',
-    gcTime: 0,
-  });
-
+  const { localImage, isPending, refreshLocalImage } = useLocalImage(url);
   const renditionWidth = chooseRenditionWidth({
     usage,
     isSlow,
@@ -84,7 +77,11 @@ export function useNewsImage({ url, usage, width }: NewsImageSource): NewsImageS
       status === 'withheld' || status === 'failed'
         ? () => setEvents({ url, isRequested: true })
         : null,
-    handleLoad: () => setEvents({ ...events, loadedUrl: remoteUrl }),
+    handleLoad() {
+      setEvents({ ...events, loadedUrl: remoteUrl });
+      // Other views of a withheld image do not load it themselves.
+      if (events.isRequested) void refreshLocalImage();
+    },
     handleError: () => setEvents({ ...events, hasFailed: true }),
   };
 }
