@@ -5,7 +5,7 @@ import { listImageUrls } from '@/domain/article-images';
 import { chooseRenditionWidth, shouldLoadImages } from '@/domain/image-policy';
 import type { Language } from '@/domain/language';
 import { fetchArticle } from '@/queries/fetch-article';
-import { cacheArticle } from '@/stores/article-cache';
+import { cacheArticle, readCachedArticle } from '@/stores/article-cache';
 import { selectQuality, useConnection } from '@/stores/connection';
 import { useSettings } from '@/stores/settings';
 import { downloadImage, type StorageServices } from '@/stores/stored-images';
@@ -20,6 +20,8 @@ export type DownloadRequest = {
   lang: Language;
   /** The width at which the article screen draws an image. */
   imageWidthPx: number;
+  /** Continues a failed download: a cached article is not fetched again. */
+  isRetry?: boolean;
 };
 
 type DownloadOptions = DownloadRequest & {
@@ -32,7 +34,7 @@ export async function downloadArticles(
   services: StorageServices,
   options: DownloadOptions,
 ): Promise<DownloadOutcome> {
-  const { lang, signal, onProgress } = options;
+  const { lang, isRetry, signal, onProgress } = options;
   try {
     const articleIds = await fetchLatestIds(services.api, lang, signal);
     const progress = { savedCount: 0, skippedCount: 0, totalCount: articleIds.length };
@@ -40,7 +42,8 @@ export async function downloadArticles(
 
     // One request at a time: parallel requests share a 2G link and all reach the timeout.
     for (const articleId of articleIds) {
-      const article = await fetchAvailableArticle(services, articleId, signal);
+      const cachedArticle = isRetry ? await readCachedArticle(services.files, articleId) : null;
+      const article = cachedArticle ?? (await fetchAvailableArticle(services, articleId, signal));
       if (signal.aborted) return 'cancelled';
       if (article && !(await cacheArticle(services, article))) return 'diskFull';
       progress[article ? 'savedCount' : 'skippedCount'] += 1;

@@ -95,6 +95,17 @@ it('completes a failed download on Retry', async () => {
   expect(screen.getByText(/^4 articles are ready/)).toBeOnTheScreen();
 });
 
+it('does not download the saved articles again on Retry', async () => {
+  const { server, services } = await startDelayedDownload();
+  await services.network.setConnection('offline');
+  await advanceTime(DELAY_MS);
+  await services.network.setConnection('2g');
+
+  await pressControl('Retry');
+
+  expect(server.getRequests('/articles/a1')).toHaveLength(1);
+});
+
 it('keeps the outcome of a download that ended while another tab was open', async () => {
   await startDelayedDownload();
   await pressControl('Read', 'tab');

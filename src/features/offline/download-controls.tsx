@@ -61,7 +61,7 @@ export function DownloadControls() {
       <Button
         icon={hasFailed ? 'refresh' : 'arrow-down'}
         label={t(hasFailed ? 'common.retry' : 'offline.download')}
-        onPress={() => void startDownload(services, { lang, imageWidthPx })}
+        onPress={() => void startDownload(services, { lang, imageWidthPx, isRetry: hasFailed })}
       />
     </View>
   );
