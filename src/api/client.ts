@@ -4,9 +4,11 @@ import { HttpError, NetworkError } from './errors';
 import type { paths } from './schema';
 import { type FetchFunction, type Reply, sendRequest } from './send-request';
 
-/** How a request ended. `serverTime` is the reply's Date header in epoch milliseconds. */
-export type RequestOutcome =
-  { isAnswered: true; serverTime: number | null } | { isAnswered: false };
+type RequestOutcome = {
+  isAnswered: boolean;
+  /** Null unless the request succeeded: an error page can be a proxy's, with its own clock. */
+  serverTime: number | null;
+};
 
 export type ApiClient = Client<paths> & {
   /** Makes a root-relative path from a reply absolute. An absolute URL is returned unchanged. */
@@ -20,20 +22,19 @@ export function createApiClient(apiUrl: string, fetchFunction: FetchFunction = f
   const baseUrl = apiUrl.replace(/\/+$/, '');
   const listeners = new Set<(outcome: RequestOutcome) => void>();
 
-  function emitOutcome(headers: Headers | null): void {
-    const outcome: RequestOutcome = headers
-      ? { isAnswered: true, serverTime: Date.parse(headers.get('Date') ?? '') || null }
-      : { isAnswered: false };
+  function emitOutcome(outcome: RequestOutcome): void {
     listeners.forEach((listener) => listener(outcome));
   }
 
   async function fetchResponse(request: Request): Promise<Response> {
     try {
       const { status, headers, text } = await sendWithRetry(fetchFunction, request);
-      emitOutcome(headers);
+      emitOutcome({ isAnswered: true, serverTime: parseServerTime(headers) });
       return new Response(text || null, { status, headers });
     } catch (error) {
-      if (!request.signal.aborted) emitOutcome(error instanceof HttpError ? error.headers : null);
+      if (!request.signal.aborted) {
+        emitOutcome({ isAnswered: error instanceof HttpError, serverTime: null });
+      }
       throw error;
     }
   }
@@ -53,6 +54,11 @@ export async function getData<Data>(request: Promise<{ data?: Data }>): Promise<
   const { data } = await request;
   if (data === undefined) throw new NetworkError('The reply has an empty body, expected JSON');
   return data;
+}
+
+/** Returns a reply's Date header in epoch milliseconds. */
+export function parseServerTime(headers: Headers): number | null {
+  return Date.parse(headers.get('Date') ?? '') || null;
 }
 
 /** A read is retried once after a network failure or a 5xx reply. A write is never retried. */

@@ -42,10 +42,10 @@ export function startClock(api: ApiClient): () => void {
 
   const timer = setInterval(updateNow, TICK_INTERVAL_MS);
   const appStateSubscription = AppState.addEventListener('change', updateNow);
-  const removeOutcomeListener = api.addOutcomeListener((outcome) => {
-    if (!outcome.isAnswered || outcome.serverTime === null) return;
-    if (Math.abs(outcome.serverTime - getServerNow()) < OFFSET_TOLERANCE_MS) return;
-    void useClockOffset.saveState({ offsetMs: outcome.serverTime - Date.now() });
+  const removeOutcomeListener = api.addOutcomeListener(({ serverTime }) => {
+    if (serverTime === null) return;
+    if (Math.abs(serverTime - getServerNow()) < OFFSET_TOLERANCE_MS) return;
+    void useClockOffset.saveState({ offsetMs: serverTime - Date.now() });
     updateNow();
   });
 

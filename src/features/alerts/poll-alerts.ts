@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import type { ApiClient } from '@/api/client';
+import { type ApiClient, parseServerTime } from '@/api/client';
 import { type Language, LANGUAGES } from '@/domain/language';
 import type { AlertPollResult } from '@/services/push/polling-push-service';
 import { getServerNow } from '@/stores/clock';
@@ -65,6 +65,6 @@ export async function pollAlerts(api: ApiClient): Promise<AlertPollResult> {
 /** Takes only a duration from the phone's clock, which may be wrong by any amount. */
 function getServerStartTime(subscription: Subscription, response: Response): number {
   if (subscription.serverStartTime !== null) return subscription.serverStartTime;
-  const serverNow = Date.parse(response.headers.get('Date') ?? '') || getServerNow();
+  const serverNow = parseServerTime(response.headers) ?? getServerNow();
   return serverNow - Math.max(0, Date.now() - subscription.phoneStartTime);
 }
