@@ -47,3 +47,10 @@ export async function setAppState(status: AppStateStatus): Promise<void> {
   await act(async () => activeCalls.forEach(([, listener]) => listener(status)));
   await advanceTime(0);
 }
+
+/** Keeps the app in the background for `durationMs`, then returns it to the foreground. */
+export async function suspendApp(durationMs: number): Promise<void> {
+  await setAppState('background');
+  await advanceTime(durationMs);
+  await setAppState('active');
+}

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime } from './render-app';
 
@@ -29,4 +29,9 @@ export async function scrollList(testId: string, offset: number): Promise<void> 
     },
   });
   await advanceTime(100);
+}
+
+export async function pullToRefresh(testId: string): Promise<void> {
+  act(() => screen.getByTestId(testId).props.refreshControl.props.onRefresh());
+  await advanceTime(0);
 }

@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
+import { hasLastRequestFailed } from '@/queries/query-status';
 import { useRefresh } from '@/queries/use-refresh';
 import { useIsOnline } from '@/stores/connection';
 
@@ -41,9 +42,4 @@ export function CachedContent({
     return <OfflinePanel message={offlineMessage} onRetry={refresh} isRetrying={isRefreshing} />;
   }
   return skeleton;
-}
-
-/** A query without data leaves the error status during each refetch, so the times are compared. */
-function hasLastRequestFailed({ isError, errorUpdatedAt, dataUpdatedAt }: UseQueryResult): boolean {
-  return isError || errorUpdatedAt > dataUpdatedAt;
 }

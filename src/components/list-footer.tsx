@@ -2,7 +2,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { type ItemKind, RETENTION_DAYS } from '@/domain/retention';
 import { useTranslation } from '@/locales/use-translation';
-import type { OlderPagesStatus } from '@/queries/use-paged-list';
+import type { OlderPagesStatus } from '@/queries/pages';
 import { spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/use-theme';
 

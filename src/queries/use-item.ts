@@ -5,6 +5,8 @@ import type { ItemKind } from '@/domain/retention';
 import { useBookmark } from '@/stores/bookmarks';
 import { useWithdrawals } from '@/stores/withdrawals';
 
+import { LONG_STALE_TIME_MS, STALE_TIME_MS } from './query-client';
+
 type ItemOptions<Item> = {
   kind: ItemKind;
   itemId: string;
@@ -43,6 +45,9 @@ export function useItem<Item>({
     queryKey: [kind, itemId],
     queryFn: ({ signal }) => fetchItem(signal),
     enabled: shouldFetch,
+    // Opening an item revalidates it, but a swipe to a prefetched one does not download it again.
+    staleTime: LONG_STALE_TIME_MS,
+    refetchOnMount: (query) => query.isStaleByTime(STALE_TIME_MS) && 'always',
   });
 
   const isWithdrawn = isListedAsWithdrawn || hasHttpStatus(error, 410);

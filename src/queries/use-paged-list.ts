@@ -1,26 +1,27 @@
-import { hashKey, type QueryKey, useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
+import { hashKey, type QueryKey, useInfiniteQuery } from '@tanstack/react-query';
 
 import type { Page } from '@/api/types';
-import { filterUnexpired, type ItemKind } from '@/domain/retention';
-import { getServerNow } from '@/stores/clock';
+import type { ItemKind } from '@/domain/retention';
 import { useConnection } from '@/stores/connection';
-import { useUnwithdrawnItems } from '@/stores/withdrawals';
 
-import { createPersistedQuery } from './persisted-query';
+import { getOlderPagesStatus, mergePages, type OlderPagesStatus } from './pages';
+import { usePersistedQuery } from './persisted-query';
+import { hasLastRequestFailed } from './query-status';
 import { useFrozenValue } from './use-frozen-value';
+import { usePublicItems } from './use-public-items';
 import { type ScrollState, useScrollState } from './use-scroll-state';
 
 const POLL_INTERVAL_MS = 60_000;
 
+/** Fetches the page before `cursor`, or the first page without one. */
+export type PageFetcher<Item> = (cursor?: string, signal?: AbortSignal) => Promise<Page<Item>>;
+
 type PagedListOptions<Item> = {
   kind: ItemKind;
   queryKey: QueryKey;
-  /** Fetches the page before `cursor`, or the first page without one. */
-  fetchPage: (cursor?: string, signal?: AbortSignal) => Promise<Page<Item>>;
+  fetchPage: PageFetcher<Item>;
+  shouldPoll?: boolean;
 };
-
-export type OlderPagesStatus = 'available' | 'loading' | 'failed' | 'ended';
 
 export type PagedList<Item> = ScrollState & {
   kind: ItemKind;
@@ -45,20 +46,18 @@ export function usePagedList<Item extends { id: string; publishedAt: string }>({
   kind,
   queryKey,
   fetchPage,
+  shouldPoll = true,
 }: PagedListOptions<Item>): PagedList<Item> {
   const scrollState = useScrollState(hashKey(queryKey));
   const isConnected = useConnection((state) => state.isConnected);
-  const isFocused = useIsFocused();
 
-  const {
-    data: latestPage,
-    dataUpdatedAt,
-    errorUpdatedAt,
-    isFetched,
-  } = useQuery({
-    ...createPersistedQuery([...queryKey, 'first'], (signal) => fetchPage(undefined, signal)),
-    refetchInterval: isFocused && POLL_INTERVAL_MS,
+  const firstPageQuery = usePersistedQuery({
+    queryKey: [...queryKey, 'first'],
+    fetchData: (signal) => fetchPage(undefined, signal),
+    staleTime: POLL_INTERVAL_MS,
+    refetchInterval: shouldPoll && POLL_INTERVAL_MS,
   });
+  const latestPage = firstPageQuery.data;
   const firstPage = useFrozenValue(latestPage, scrollState.isScrolled);
   const firstCursor = firstPage?.nextCursor ?? undefined;
 
@@ -75,17 +74,18 @@ export function usePagedList<Item extends { id: string; publishedAt: string }>({
     enabled: false,
   });
 
-  const items = useUnwithdrawnItems(kind, mergePages(kind, firstPage, olderData?.pages));
-  const nextCursor = (olderData?.pages.at(-1) ?? firstPage)?.nextCursor ?? null;
-  const isReady = isFetched || items.length > 0;
-  const isOffline = !isConnected || errorUpdatedAt > dataUpdatedAt;
+  const pages = firstPage ? [firstPage, ...(olderData?.pages ?? [])] : [];
+  const { items: mergedItems, nextCursor } = mergePages(pages);
+  const items = usePublicItems(kind, mergedItems);
+  const isReady = firstPageQuery.isFetched || items.length > 0;
+  const isOffline = hasLastRequestFailed(firstPageQuery) || !isConnected;
 
   return {
     kind,
     items,
     nextCursor,
     status: isOffline ? 'offline' : isReady ? 'ready' : 'loading',
-    updatedAt: latestPage ? dataUpdatedAt : null,
+    updatedAt: latestPage ? firstPageQuery.dataUpdatedAt : null,
     olderPagesStatus: getOlderPagesStatus({ nextCursor, isFetching, isError }),
     hasNewItems: hasNewerItem(latestPage, firstPage),
     ...scrollState,
@@ -93,17 +93,6 @@ export function usePagedList<Item extends { id: string; publishedAt: string }>({
       if (nextCursor) void fetchNextPage({ cancelRefetch: false });
     },
   };
-}
-
-/** An item whose time was edited can be on two pages, and a persisted page can have expired. */
-export function mergePages<Item extends { id: string; publishedAt: string }>(
-  kind: ItemKind,
-  firstPage: Page<Item> | undefined,
-  olderPages: Page<Item>[] = [],
-): Item[] {
-  const items = [firstPage, ...olderPages].flatMap((page) => page?.items ?? []);
-  const itemsById = new Map(items.map((item) => [item.id, item]));
-  return filterUnexpired([...itemsById.values()], kind, getServerNow());
 }
 
 /** An unknown item at the end of `latestPage` is an old one that a withdrawal has moved up. */
@@ -117,14 +106,4 @@ function hasNewerItem(
   return latestPage.items.some(
     ({ id, publishedAt }) => !shownIds.has(id) && Date.parse(publishedAt) > oldestShownTime,
   );
-}
-
-export function getOlderPagesStatus(state: {
-  nextCursor: string | null;
-  isFetching: boolean;
-  isError: boolean;
-}): OlderPagesStatus {
-  if (state.nextCursor === null) return 'ended';
-  if (state.isFetching) return 'loading';
-  return state.isError ? 'failed' : 'available';
 }

@@ -1,11 +1,11 @@
-import { type QueryKey, useQuery } from '@tanstack/react-query';
+import type { QueryKey } from '@tanstack/react-query';
 
-import { filterUnexpired, type ItemKind } from '@/domain/retention';
-import { useNow } from '@/stores/clock';
-import { useUnwithdrawnItems } from '@/stores/withdrawals';
+import type { ItemKind } from '@/domain/retention';
 
-import { createPersistedQuery } from './persisted-query';
+import { usePersistedQuery } from './persisted-query';
+import { LONG_STALE_TIME_MS } from './query-client';
 import { useFrozenValue } from './use-frozen-value';
+import { usePublicItems } from './use-public-items';
 
 type RankingOptions<Item> = {
   kind: ItemKind;
@@ -24,8 +24,12 @@ export function useRanking<Item extends { id: string; publishedAt: string }>({
   fetchItems,
   isFrozen,
 }: RankingOptions<Item>): Ranking<Item> {
-  const { data, isPending } = useQuery(createPersistedQuery(queryKey, fetchItems));
-  const shownData = useFrozenValue(data, isFrozen) ?? [];
-  const items = useUnwithdrawnItems(kind, filterUnexpired(shownData, kind, useNow()));
-  return { items, isPending };
+  const { data, isFetched } = usePersistedQuery({
+    queryKey,
+    fetchData: fetchItems,
+    staleTime: LONG_STALE_TIME_MS,
+  });
+  const items = usePublicItems(kind, useFrozenValue(data, isFrozen) ?? []);
+  // The query's own isPending is true again during each retry, which would shift the list.
+  return { items, isPending: data === undefined && !isFetched };
 }

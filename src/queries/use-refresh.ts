@@ -1,6 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
-/** Backs pull to refresh and Retry: refetches every query that a mounted screen uses. */
+/** Backs pull to refresh and Retry: refetches the queries of the focused screen. */
 export function useRefresh(): { isRefreshing: boolean; refresh: () => void } {
   const queryClient = useQueryClient();
   const { mutate, isPending } = useMutation({

@@ -7,8 +7,8 @@ import { reportSaveFailure } from './save-failures';
 
 export type PersistedStore<State> = UseBoundStore<StoreApi<State>> & {
   /**
-   * Applies `update` at once and writes the state to storage. A failed write is reported to the
-   * reader and resolves to false; the update stays in memory.
+   * Applies `update` at once and writes the state to storage. A failed write resolves to false; the
+   * update stays in memory.
    */
   saveState: (update: Partial<State> | ((state: State) => Partial<State>)) => Promise<boolean>;
   /** False if the stored value could not be read. The store then refuses to overwrite it. */
@@ -23,6 +23,8 @@ type PersistedStoreOptions<State> = {
   schema: v.GenericSchema<unknown, State>;
   initialState: NoInfer<State>;
   migrate?: (storedState: unknown, storedVersion: number) => NoInfer<State>;
+  /** False for a store that is written repeatedly without the reader asking for it. */
+  reportsSaveFailures?: boolean;
 };
 
 const KEY_PREFIX = 'lokdhara:';
@@ -74,6 +76,7 @@ export function createPersistedStore<State extends object>({
   schema,
   initialState,
   migrate,
+  reportsSaveFailures = true,
 }: PersistedStoreOptions<State>): PersistedStore<State> {
   const store = create(
     persist(() => initialState, {
@@ -94,7 +97,7 @@ export function createPersistedStore<State extends object>({
       await store.setState(update);
       return true;
     } catch (error) {
-      reportSaveFailure(error);
+      if (reportsSaveFailures) reportSaveFailure(error);
       return false;
     }
   };

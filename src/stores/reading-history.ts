@@ -19,6 +19,7 @@ const useReadingHistory = createPersistedStore({
   version: 1,
   schema: v.object({ records: v.array(recordSchema) }),
   initialState: { records: [] },
+  reportsSaveFailures: false,
 });
 
 export function findReadingRecord(

@@ -2,7 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { openArticleFromList, swipePastEnd, swipeToPage } from '@/dev/testing/article-helpers';
 import { createArticle, createArticles, MINUTE_MS } from '@/dev/testing/factories';
-import { advanceTime, renderApp, restartApp, setAppState } from '@/dev/testing/render-app';
+import {
+  advanceTime,
+  renderApp,
+  restartApp,
+  setAppState,
+  suspendApp,
+} from '@/dev/testing/render-app';
 import { pressControl } from '@/dev/testing/screen-queries';
 import { createTestServices } from '@/dev/testing/test-services';
 
@@ -65,9 +71,7 @@ describe('swipe order', () => {
     const [first, second] = createArticles(2);
     const { server } = await openArticleFromList([first, second]);
     server.setArticles([first, createArticle({ id: 'new' }), second]);
-    await setAppState('background');
-    await advanceTime(MINUTE_MS);
-    await setAppState('active');
+    await suspendApp(MINUTE_MS);
 
     await swipeToPage(1);
 
@@ -102,6 +106,25 @@ describe('prefetch', () => {
       '/articles/a2',
       '/articles/a3',
     ]);
+  });
+
+  it('does not download a prefetched article again on a swipe 3 minutes later', async () => {
+    const { server } = await openArticleFromList(createArticles(2));
+    await advanceTime(3 * MINUTE_MS);
+
+    await swipeToPage(1);
+
+    expect(server.getRequests('/articles/a2')).toHaveLength(1);
+  });
+
+  it('revalidates a prefetched article that is opened from the list a minute later', async () => {
+    const { server } = await openArticleFromList(createArticles(2));
+    await pressControl('Back');
+    await advanceTime(MINUTE_MS);
+
+    await pressControl(/^Headline a2,/);
+
+    expect(server.getRequests('/articles/a2')).toHaveLength(2);
   });
 
   it("loads none of the next article's images", async () => {

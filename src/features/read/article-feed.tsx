@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
 import type { ArticleListItem } from '@/api/types';
 import { ArticleCard, ArticleListSkeleton } from '@/components/article-card';
@@ -9,6 +9,7 @@ import { openArticle } from '@/components/open-article';
 import { PagedListView } from '@/components/paged-list-view';
 import type { Language } from '@/domain/language';
 import { useTranslation } from '@/locales/use-translation';
+import { useSelectedCategory } from '@/queries/use-categories';
 import { usePagedList } from '@/queries/use-paged-list';
 import { useServices } from '@/services/services';
 
@@ -22,7 +23,7 @@ type ArticleFeedProps = { lang: Language; onHeadlinesShown?: () => void };
 export function ArticleFeed({ lang, onHeadlinesShown }: ArticleFeedProps) {
   const { t } = useTranslation();
   const { api } = useServices();
-  const [categoryId, setCategoryId] = useState<string | null>(null);
+  const [categoryId, setCategoryId] = useSelectedCategory('read', lang);
   const fetchPage = createArticlePageFetcher(api, { lang, categoryId });
   const list = usePagedList({
     kind: 'article',

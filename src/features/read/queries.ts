@@ -1,13 +1,17 @@
 import { type ApiClient, getData } from '@/api/client';
-import type { ArticleListItem, Page } from '@/api/types';
+import type { ArticleListItem } from '@/api/types';
 import type { Language } from '@/domain/language';
-import { useRanking } from '@/queries/use-ranking';
+import type { PageFetcher } from '@/queries/use-paged-list';
+import { type Ranking, useRanking } from '@/queries/use-ranking';
 import { useServices } from '@/services/services';
 
 export type ArticleFilter = { lang: Language; categoryId: string | null };
 
-export function createArticlePageFetcher(api: ApiClient, { lang, categoryId }: ArticleFilter) {
-  return (before?: string, signal?: AbortSignal): Promise<Page<ArticleListItem>> =>
+export function createArticlePageFetcher(
+  api: ApiClient,
+  { lang, categoryId }: ArticleFilter,
+): PageFetcher<ArticleListItem> {
+  return (before, signal) =>
     getData(
       api.GET('/articles', {
         params: { query: { lang, category: categoryId ?? undefined, before } },
@@ -16,7 +20,7 @@ export function createArticlePageFetcher(api: ApiClient, { lang, categoryId }: A
     );
 }
 
-export function useMostRead(lang: Language, isFrozen: boolean) {
+export function useMostRead(lang: Language, isFrozen: boolean): Ranking<ArticleListItem> {
   const { api } = useServices();
   return useRanking({
     kind: 'article',

@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { createArticle, createArticles, createPage, createVideo } from '@/dev/testing/factories';
-import { advanceTime, renderApp } from '@/dev/testing/render-app';
+import {
+  createArticle,
+  createArticles,
+  createPage,
+  createVideo,
+  MINUTE_MS,
+} from '@/dev/testing/factories';
+import { advanceTime, renderApp, suspendApp } from '@/dev/testing/render-app';
 import { getHeadlines, pressControl, scrollList } from '@/dev/testing/screen-queries';
 import { submitQuery, typeQuery } from '@/dev/testing/search-field';
 import { createTestServices } from '@/dev/testing/test-services';
@@ -142,6 +148,16 @@ it('loads older results at the end of the list', async () => {
   await scrollList('search-results', 1400);
 
   expect(getHeadlines()).toContain('Headline a22');
+});
+
+it('does not download the loaded pages again in the foreground', async () => {
+  const server = await renderSearch(createArticles(22));
+  await typeQuery('rain');
+  await scrollList('search-results', 1400);
+
+  await suspendApp(MINUTE_MS);
+
+  expect(getSentQueries(server)).toHaveLength(2);
 });
 
 it('retries a failed page of older results', async () => {

@@ -1,7 +1,9 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import type { Language } from '@/domain/language';
-import { getOlderPagesStatus, mergePages, type OlderPagesStatus } from '@/queries/use-paged-list';
+import { getOlderPagesStatus, mergePages, type OlderPagesStatus } from '@/queries/pages';
+import { STALE_TIME_MS } from '@/queries/query-client';
+import { usePublicItems } from '@/queries/use-public-items';
 import { useServices } from '@/services/services';
 import { useConnection } from '@/stores/connection';
 import { useUnwithdrawnItems } from '@/stores/withdrawals';
@@ -10,7 +12,7 @@ import { isQueryLongEnough } from './query-limits';
 import type { ResultSequence, SearchItem, SearchScope } from './search-scopes';
 import { createTextIndex, searchTextIndex } from './text-index';
 
-export type SearchRequest<Item> = {
+type SearchRequest<Item> = {
   scope: SearchScope<Item>;
   query: string;
   lang: Language;
@@ -56,17 +58,19 @@ function useServerResults<Item extends SearchItem>({
       initialPageParam: undefined as string | undefined,
       getNextPageParam: (page) => page.nextCursor,
       enabled: isQueryLongEnough(query) && !isTyping,
+      // A refetch would download every loaded page again and shift the results.
+      staleTime: 'static',
+      gcTime: STALE_TIME_MS,
     });
-  const [firstPage, ...olderPages] = data?.pages ?? [];
-  const items = useUnwithdrawnItems(scope.kind, mergePages(scope.kind, firstPage, olderPages));
+  const { items: mergedItems, nextCursor } = mergePages(data?.pages ?? []);
+  const items = usePublicItems(scope.kind, mergedItems);
 
   if (!isConnected || (!data && (isError || !isApiReachable))) return null;
-  const nextCursor = data?.pages.at(-1)?.nextCursor ?? null;
   return {
     isLoading: !data,
     isOffline: false,
     sequence: { items, nextCursor, fetchPage },
-    interpretedQuery: firstPage?.interpretedQuery ?? null,
+    interpretedQuery: data?.pages[0]?.interpretedQuery ?? null,
     olderPages: {
       status: getOlderPagesStatus({
         nextCursor,

@@ -8,7 +8,12 @@ import {
   MINUTE_MS,
 } from '@/dev/testing/factories';
 import { advanceTime, renderApp, restartApp } from '@/dev/testing/render-app';
-import { getImageUris, pressControl, scrollList } from '@/dev/testing/screen-queries';
+import {
+  getImageUris,
+  pressControl,
+  pullToRefresh,
+  scrollList,
+} from '@/dev/testing/screen-queries';
 import { createVideos, createVideoServices } from '@/dev/testing/video-app';
 
 const initialUrl = '/play';
@@ -93,6 +98,16 @@ describe('list', () => {
     await advanceTime(MINUTE_MS);
 
     expect(screen.getByRole('button', { name: 'New videos' })).toBeOnTheScreen();
+  });
+
+  it('reloads on pull to refresh', async () => {
+    const { server, services } = createVideoServices();
+    await renderApp({ services, initialUrl });
+    server.setPagedItems('/videos', [createVideo({ id: 'new' })]);
+
+    await pullToRefresh('video-list');
+
+    expect(getTitles()).toEqual(['Video new']);
   });
 
   it('reloads in Hindi when the language is toggled', async () => {

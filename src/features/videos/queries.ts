@@ -1,11 +1,16 @@
 import { getData } from '@/api/client';
+import type { VideoListItem } from '@/api/types';
 import type { Language } from '@/domain/language';
-import { usePagedList } from '@/queries/use-paged-list';
-import { useRanking } from '@/queries/use-ranking';
+import { type PagedList, usePagedList } from '@/queries/use-paged-list';
+import { type Ranking, useRanking } from '@/queries/use-ranking';
 import { useServices } from '@/services/services';
 
 /** A `categoryId` of null lists every category. */
-export function useVideoList(lang: Language, categoryId: string | null) {
+export function useVideoList(
+  lang: Language,
+  categoryId: string | null,
+  { shouldPoll = true } = {},
+): PagedList<VideoListItem> {
   const { api } = useServices();
   return usePagedList({
     kind: 'video',
@@ -17,10 +22,11 @@ export function useVideoList(lang: Language, categoryId: string | null) {
           signal,
         }),
       ),
+    shouldPoll,
   });
 }
 
-export function useMostWatched(lang: Language, isFrozen: boolean) {
+export function useMostWatched(lang: Language, isFrozen: boolean): Ranking<VideoListItem> {
   const { api } = useServices();
   return useRanking({
     kind: 'video',

@@ -16,7 +16,7 @@ const SKELETON_ROW_COUNT = 3;
 /** The newest other videos in the category of `video`. */
 export function RelatedVideos({ video }: { video: VideoListItem }) {
   const { t } = useTranslation();
-  const { items, status } = useVideoList(video.lang, video.categoryId);
+  const { items, status } = useVideoList(video.lang, video.categoryId, { shouldPoll: false });
   const otherVideos = items.filter(({ id }) => id !== video.id).slice(0, MAXIMUM_ROW_COUNT);
 
   if (status !== 'loading' && otherVideos.length === 0) return null;

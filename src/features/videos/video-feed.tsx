@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import type { VideoListItem } from '@/api/types';
 import { CategoryStrip } from '@/components/category-strip';
 import { EmptyCategoryPanel } from '@/components/empty-category-panel';
@@ -11,6 +9,7 @@ import { OfflinePanel } from '@/components/status-panel';
 import { VideoRow, VideoRowBlocks } from '@/components/video-row';
 import type { Language } from '@/domain/language';
 import { useTranslation } from '@/locales/use-translation';
+import { useSelectedCategory } from '@/queries/use-categories';
 import { useRefresh } from '@/queries/use-refresh';
 
 import { LeadVideoBlock, LeadVideoCard } from './lead-video-card';
@@ -23,7 +22,7 @@ const SKELETON_ROW_COUNT = 5;
 export function VideoFeed({ lang }: { lang: Language }) {
   const { t } = useTranslation();
   const { refresh, isRefreshing } = useRefresh();
-  const [categoryId, setCategoryId] = useState<string | null>(null);
+  const [categoryId, setCategoryId] = useSelectedCategory('play', lang);
   const list = useVideoList(lang, categoryId);
   const mostWatched = useMostWatched(lang, list.isScrolled);
   const { status } = list;

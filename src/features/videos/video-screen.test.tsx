@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
-import { createVideo, DAY_MS, NOW } from '@/dev/testing/factories';
-import { renderApp, restartApp } from '@/dev/testing/render-app';
+import { createVideo, DAY_MS, MINUTE_MS, NOW } from '@/dev/testing/factories';
+import { advanceTime, renderApp, restartApp } from '@/dev/testing/render-app';
 import { pressControl } from '@/dev/testing/screen-queries';
 import { createVideoServices } from '@/dev/testing/video-app';
 import { findBookmark } from '@/stores/bookmarks';
@@ -60,6 +60,15 @@ describe('more from the category', () => {
     await renderApp({ services, initialUrl });
 
     expect(screen.queryByText('More in Bulletins')).not.toBeOnTheScreen();
+  });
+
+  it('is not polled during playback', async () => {
+    const { server, services } = createVideoServices();
+    await renderApp({ services, initialUrl });
+
+    await advanceTime(3 * MINUTE_MS);
+
+    expect(server.getRequests('/videos')).toHaveLength(1);
   });
 
   it('plays the pressed video', async () => {

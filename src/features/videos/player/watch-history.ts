@@ -17,6 +17,7 @@ const useWatchHistory = createPersistedStore({
   version: 1,
   schema: v.object({ records: v.array(recordSchema) }),
   initialState: { records: [] },
+  reportsSaveFailures: false,
 });
 
 export function getWatchRecord(videoId: string): WatchRecord {
