@@ -1,6 +1,6 @@
 import type { FileService } from '@/services/files';
 
-const CACHE_NAME = 'documents';
+export const CACHE_NAME = 'documents';
 
 /** Keeps files in the browser's Cache Storage, which exists on localhost and https only. */
 export const browserFiles: FileService = {

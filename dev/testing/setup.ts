@@ -39,6 +39,17 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
 }));
 
+/** Android cannot read a larger value back, which the library's mock does not simulate. */
+const MAXIMUM_VALUE_BYTE_COUNT = 2 * 1024 * 1024;
+
+jest.mocked(AsyncStorage.getItem).mockImplementation(async (key) => {
+  const value = (await AsyncStorage.multiGet([key]))[0]?.[1] ?? null;
+  if (value !== null && Buffer.byteLength(value) > MAXIMUM_VALUE_BYTE_COUNT) {
+    throw new Error(`The value of ${key} exceeds ${MAXIMUM_VALUE_BYTE_COUNT} bytes`);
+  }
+  return value;
+});
+
 beforeEach(async () => {
   jest.useFakeTimers({ now: NOW });
   AppState.currentState = 'active';

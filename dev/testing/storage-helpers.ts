@@ -3,7 +3,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Article, Video } from '@/api/types';
 import type { FileService } from '@/services/files';
 import { useArticleCache } from '@/stores/article-cache';
-import { addBookmark, readBookmarkFile, recoverBookmarks } from '@/stores/bookmarks';
+import { loadBookmarkIndex, recoverBookmarks } from '@/stores/bookmark-index';
+import { addBookmark, readBookmarkFile } from '@/stores/bookmarks';
 import { loadPersistedStores } from '@/stores/persisted-store';
 import { deleteUnusedFiles } from '@/stores/storage-cleanup';
 import type { StorageServices } from '@/stores/stored-images';
@@ -22,6 +23,7 @@ export async function createStorageServices() {
 export async function restartStores(files: FileService): Promise<void> {
   resetStores();
   await loadPersistedStores();
+  await loadBookmarkIndex(files);
   await recoverBookmarks(files);
   await deleteUnusedFiles(files);
 }
@@ -40,7 +42,10 @@ export async function addBookmarks(
   }
 }
 
-export async function readBookmarkedArticle(files: FileService, articleId: string) {
+export async function readBookmarkedArticle(
+  files: FileService,
+  articleId: string,
+): Promise<Article | Video | undefined> {
   return (await readBookmarkFile(files, 'article', articleId))?.snapshot;
 }
 

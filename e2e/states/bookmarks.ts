@@ -29,11 +29,13 @@ async function createBookmarkIndex(newsroom: Newsroom) {
       });
     }
   }
-  return { bookmarks, isComplete: true };
+  return { version: 1, index: { bookmarks, isComplete: true } };
 }
 
 async function showContent({ page, newsroom, launchApp }: StateContext): Promise<void> {
-  await launchApp('/bookmarks', { stores: { bookmarks: await createBookmarkIndex(newsroom) } });
+  await launchApp('/bookmarks', {
+    files: { 'bookmark-index.json': await createBookmarkIndex(newsroom) },
+  });
   await expect(getArticleCards(page)).toHaveCount(ROW_LANGUAGES.length);
 }
 

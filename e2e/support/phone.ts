@@ -1,5 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { CACHE_NAME } from '@/dev/browser/browser-files';
 import type { Switches } from '@/dev/browser/switches';
 import type { Settings } from '@/domain/settings';
 
@@ -9,6 +10,8 @@ type LaunchOptions = Partial<Switches> & {
   settings?: Partial<Settings>;
   /** The state of persisted stores by name. Null leaves a store empty. */
   stores?: Record<string, object | null>;
+  /** The content of JSON files in the document directory, by path. */
+  files?: Record<string, object>;
 };
 
 /** The stored state of a phone on which the app has been opened before. */
@@ -21,7 +24,7 @@ export class Phone {
   /** Opens the app at `path`. `page.reload()` then restarts it with what it has stored. */
   async launchApp(
     path = '/',
-    { settings, stores, ...switches }: LaunchOptions = {},
+    { settings, stores, files, ...switches }: LaunchOptions = {},
   ): Promise<void> {
     const storeItems = Object.entries({ ...DEFAULT_STORES, settings, ...stores })
       .filter(([, state]) => state)
@@ -33,6 +36,7 @@ export class Phone {
       },
       Object.fromEntries([...storeItems, ...switchItems]),
     );
+    if (files) await this.writeFiles(files);
     if (switches.network === 'offline') await this.blockRequests();
     await this.page.goto(path);
   }
@@ -57,6 +61,21 @@ export class Phone {
     await this.page.mouse.down();
     await this.page.mouse.move(getX(0.9), y, { steps: 12 });
     await this.page.mouse.up();
+  }
+
+  /** Writes from a blank page of the app's origin, so that the files exist before the app starts. */
+  private async writeFiles(files: Record<string, object>): Promise<void> {
+    await this.page.route('/blank', (route) =>
+      route.fulfill({ contentType: 'text/html', body: '' }),
+    );
+    await this.page.goto('/blank');
+    await this.page.evaluate(
+      async ({ cacheName, entries }) => {
+        const cache = await caches.open(cacheName);
+        for (const [path, content] of entries) await cache.put(`/${path}`, Response.json(content));
+      },
+      { cacheName: CACHE_NAME, entries: Object.entries(files) },
+    );
   }
 
   private async blockRequests(): Promise<void> {

@@ -1,10 +1,10 @@
 import { useTranslation } from '@/locales/use-translation';
 import { useServices } from '@/services/services';
 import type { Bookmark } from '@/stores/bookmark-files';
+import { findBookmark } from '@/stores/bookmark-index';
 import {
   addBookmark,
   type BookmarkContent,
-  findBookmark,
   removeBookmark,
   restoreBookmark,
 } from '@/stores/bookmarks';
@@ -22,10 +22,10 @@ export function useBookmarkActions(): BookmarkActions {
   const services = useServices();
 
   async function removeWithUndo(bookmark: Bookmark) {
-    if (!(await removeBookmark(bookmark))) return false;
+    if (!(await removeBookmark(services.files, bookmark))) return false;
     showToast(t('common.bookmark.removed'), {
       label: t('common.undo'),
-      onPress: () => void restoreBookmark(bookmark),
+      onPress: () => void restoreBookmark(services.files, bookmark),
     });
     return true;
   }

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { hasHttpStatus } from '@/api/errors';
 import type { ItemKind } from '@/domain/retention';
-import { useBookmark } from '@/stores/bookmarks';
+import { useBookmark } from '@/stores/bookmark-index';
 import { useWithdrawals } from '@/stores/withdrawals';
 
 import { LONG_STALE_TIME_MS, STALE_TIME_MS } from './query-client';

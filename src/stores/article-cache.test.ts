@@ -111,5 +111,8 @@ it('counts an image that two articles share once', async () => {
 
   const byteCount = await measureCacheBytes(files, useArticleCache.getState().entries);
 
-  expect(byteCount).toBe(Buffer.byteLength([...files.contentByPath.values()].join('')));
+  const paths = [...(await files.listFiles('articles')), ...(await files.listFiles('images'))];
+  expect(byteCount).toBe(
+    Buffer.byteLength(paths.map((path) => files.contentByPath.get(path)).join('')),
+  );
 });

@@ -12,43 +12,18 @@ import {
   BOOKMARK_FILE_VERSION,
   type BookmarkFile,
   bookmarkFileSchema,
-  bookmarkSchema,
   createIndexEntry,
 } from './bookmark-files';
+import { findBookmark, saveBookmarkIndex, useBookmarks } from './bookmark-index';
 import { getServerNow } from './clock';
-import { createPersistedStore } from './persisted-store';
-import { enqueueWrite, parseJson, readJsonFile } from './stored-files';
+import { enqueueWrite, readJsonFile } from './stored-files';
 import { type StorageServices, storeLoadedImages } from './stored-images';
 
 export type BookmarkContent =
   { kind: 'article'; snapshot: Article } | { kind: 'video'; snapshot: Video };
 
-/** The index of the bookmark files, newest first. */
-export const useBookmarks = createPersistedStore({
-  name: 'bookmarks',
-  version: 1,
-  schema: v.object({
-    bookmarks: v.array(bookmarkSchema),
-    /** False when the stored index is missing or corrupt, until recoverBookmarks has run. */
-    isComplete: v.boolean(),
-  }),
-  initialState: { bookmarks: [], isComplete: false },
-});
-
 /** Bookmarks removed since launch. Their files stay until the next launch, for Undo. */
 export const useRemovedBookmarks = create<{ bookmarks: Bookmark[] }>(() => ({ bookmarks: [] }));
-
-export function findBookmark(
-  kind: ItemKind,
-  itemId: string,
-  { bookmarks }: { bookmarks: Bookmark[] } = useBookmarks.getState(),
-): Bookmark | undefined {
-  return bookmarks.find((bookmark) => bookmark.kind === kind && bookmark.itemId === itemId);
-}
-
-export function useBookmark(kind: ItemKind, itemId: string): Bookmark | undefined {
-  return useBookmarks((state) => findBookmark(kind, itemId, state));
-}
 
 /** Returns null if the item is not bookmarked or its file is unreadable. */
 export async function readBookmarkFile(
@@ -68,7 +43,8 @@ export async function addBookmark(
   const isSaved = await enqueueWrite(async () => {
     if (findBookmark(content.kind, content.snapshot.id)) return true;
     const createdAt = new Date(getServerNow()).toISOString();
-    return writeBookmark(services.files, createFile({ id: randomUUID(), createdAt }, content));
+    await writeBookmark(services.files, createFile({ id: randomUUID(), createdAt }, content));
+    return true;
   });
   await storeLoadedImages(
     services,
@@ -85,7 +61,8 @@ export function refreshBookmark(files: FileService, content: BookmarkContent): P
     const storedFile = await readBookmarkFile(files, bookmark.kind, bookmark.itemId);
     const file = createFile(bookmark, content);
     const isCurrent = !bookmark.isWithdrawn && JSON.stringify(file) === JSON.stringify(storedFile);
-    return isCurrent || writeBookmark(files, file);
+    if (!isCurrent) await writeBookmark(files, file);
+    return true;
   });
 }
 
@@ -99,46 +76,29 @@ export function markBookmarkWithdrawn(
     const bookmark = findBookmark(kind, itemId);
     if (!bookmark || bookmark.isWithdrawn) return true;
     const file = await readBookmarkFile(files, kind, itemId);
-    if (file) return writeBookmark(files, { ...file, isWithdrawn: true });
-    return saveIndex([{ ...bookmark, isWithdrawn: true }, ...listOtherBookmarks(bookmark)]);
+    if (file) await writeBookmark(files, { ...file, isWithdrawn: true });
+    else await saveIndexEntry(files, { ...bookmark, isWithdrawn: true });
+    return true;
   });
 }
 
-export function removeBookmark({ kind, itemId }: Bookmark): Promise<boolean> {
+export function removeBookmark(files: FileService, { kind, itemId }: Bookmark): Promise<boolean> {
   return enqueueWrite(async () => {
     // A write queued earlier may have replaced the file that the caller's entry names.
     const bookmark = findBookmark(kind, itemId);
     if (!bookmark) return true;
     useRemovedBookmarks.setState(({ bookmarks }) => ({ bookmarks: [bookmark, ...bookmarks] }));
-    return saveIndex(listOtherBookmarks(bookmark));
+    await saveBookmarkIndex(files, listOtherBookmarks(bookmark));
+    return true;
   });
 }
 
 /** Undoes removeBookmark, unless the item has been bookmarked again. */
-export function restoreBookmark({ kind, itemId }: Bookmark): Promise<boolean> {
+export function restoreBookmark(files: FileService, { kind, itemId }: Bookmark): Promise<boolean> {
   return enqueueWrite(async () => {
     const bookmark = findBookmark(kind, itemId, useRemovedBookmarks.getState());
-    if (!bookmark || findBookmark(kind, itemId)) return true;
-    return saveIndex([bookmark, ...listOtherBookmarks(bookmark)]);
-  });
-}
-
-/** Adds the bookmark files that the index lacks, unless it is complete. */
-export function recoverBookmarks(files: FileService): Promise<boolean> {
-  return enqueueWrite(async () => {
-    if (useBookmarks.getState().isComplete) return true;
-    const bookmarks = [...useBookmarks.getState().bookmarks];
-    let isComplete = true;
-    for (const path of await files.listFiles(BOOKMARK_DIRECTORY)) {
-      const text = await files.readText(path).catch(() => null);
-      // A read error can be transient. An incomplete index keeps the file for the next launch.
-      if (text === null) isComplete = false;
-      const file = parseJson(text ?? '', bookmarkFileSchema);
-      if (file && !findBookmark(file.kind, file.snapshot.id, { bookmarks })) {
-        bookmarks.push(createIndexEntry(file, path));
-      }
-    }
-    return useBookmarks.saveState({ bookmarks: sortNewestFirst(bookmarks), isComplete });
+    if (bookmark && !findBookmark(kind, itemId)) await saveIndexEntry(files, bookmark);
+    return true;
   });
 }
 
@@ -156,32 +116,20 @@ function createFile(
 }
 
 /** Writes a new file, then the index, then deletes the old file: a kill at any step loses nothing. */
-async function writeBookmark(files: FileService, file: BookmarkFile): Promise<boolean> {
+async function writeBookmark(files: FileService, file: BookmarkFile): Promise<void> {
   const previousPath = findBookmark(file.kind, file.snapshot.id)?.path;
   const bookmark = createIndexEntry(file, `${BOOKMARK_DIRECTORY}/${randomUUID()}.json`);
   await files.writeText(bookmark.path, JSON.stringify(file));
-  const isIndexed = await saveIndex([bookmark, ...listOtherBookmarks(bookmark)]);
-  const unusedPath = isIndexed ? previousPath : bookmark.path;
-  if (unusedPath) await files.deleteFile(unusedPath);
-  return isIndexed;
+  await saveIndexEntry(files, bookmark);
+  if (previousPath) await files.deleteFile(previousPath);
 }
 
-/** A failed write is rolled back, so the app never shows a bookmark that a restart would lose. */
-async function saveIndex(bookmarks: Bookmark[]): Promise<boolean> {
-  const previousState = useBookmarks.getState();
-  const isSaved = await useBookmarks.saveState({ bookmarks: sortNewestFirst(bookmarks) });
-  if (!isSaved) await useBookmarks.saveState(previousState);
-  return isSaved;
+function saveIndexEntry(files: FileService, bookmark: Bookmark): Promise<void> {
+  return saveBookmarkIndex(files, [bookmark, ...listOtherBookmarks(bookmark)]);
 }
 
 function listOtherBookmarks({ kind, itemId }: Bookmark): Bookmark[] {
   return useBookmarks
     .getState()
     .bookmarks.filter((other) => other.kind !== kind || other.itemId !== itemId);
-}
-
-function sortNewestFirst(bookmarks: Bookmark[]): Bookmark[] {
-  return bookmarks.sort(
-    (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
-  );
 }

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { findBookmark } from './bookmarks';
+import { useBookmarks } from './bookmark-index';
 import { createPersistedStore } from './persisted-store';
 
 const HISTORY_CAPACITY = 1_000;
@@ -45,9 +45,10 @@ export function saveReadingRecord(
     ...findReadingRecord(articleId),
     ...changes,
   };
+  const bookmarkedIds = new Set(useBookmarks.getState().bookmarks.map(({ itemId }) => itemId));
   void useReadingHistory.saveState(({ records }) => ({
     records: [record, ...records.filter((other) => other.articleId !== articleId)].filter(
-      (kept, index) => index < HISTORY_CAPACITY || findBookmark('article', kept.articleId),
+      (kept, index) => index < HISTORY_CAPACITY || bookmarkedIds.has(kept.articleId),
     ),
   }));
 }

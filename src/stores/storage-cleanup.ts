@@ -9,7 +9,8 @@ import {
   useArticleCache,
 } from './article-cache';
 import { BOOKMARK_DIRECTORY } from './bookmark-files';
-import { recoverBookmarks, useBookmarks, useRemovedBookmarks } from './bookmarks';
+import { recoverBookmarks, useBookmarks } from './bookmark-index';
+import { useRemovedBookmarks } from './bookmarks';
 import { deleteFilesExcept, enqueueWrite } from './stored-files';
 import { IMAGE_DIRECTORY, listImagePaths } from './stored-images';
 
@@ -27,7 +28,7 @@ export async function clearArticleCache(files: FileService): Promise<boolean> {
 export function deleteUnusedFiles(files: FileService): Promise<boolean> {
   return enqueueWrite(async () => {
     // An index that could not be read refers to files that the next launch may need.
-    if (!useArticleCache.isLoaded() || !useBookmarks.isLoaded()) return true;
+    if (!useArticleCache.isLoaded()) return true;
 
     const { entries } = useArticleCache.getState();
     const { bookmarks, isComplete } = useBookmarks.getState();
@@ -73,10 +74,10 @@ export function startStorageCleanup({ api, files }: Pick<Services, 'api' | 'file
     await deleteUnusedFiles(files);
   }, CLEANUP_DELAY_MS);
 
-  const removeOutcomeListener = api.addOutcomeListener((outcome) => {
-    if (!outcome.isAnswered || outcome.serverTime === null) return;
+  const removeOutcomeListener = api.addOutcomeListener(({ serverTime }) => {
+    if (serverTime === null) return;
     const { entries } = useArticleCache.getState();
-    const unexpiredEntries = new Set(filterUnexpired(entries, 'article', outcome.serverTime));
+    const unexpiredEntries = new Set(filterUnexpired(entries, 'article', serverTime));
     const expiredIds = entries.filter((entry) => !unexpiredEntries.has(entry)).map(({ id }) => id);
     void removeCachedArticles(files, expiredIds);
   });

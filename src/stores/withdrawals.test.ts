@@ -8,7 +8,8 @@ import {
 import { fetchArticle } from '@/queries/fetch-article';
 
 import { cacheArticle } from './article-cache';
-import { findBookmark, readBookmarkFile } from './bookmarks';
+import { findBookmark } from './bookmark-index';
+import { readBookmarkFile } from './bookmarks';
 import { replaceWithdrawals, useWithdrawals } from './withdrawals';
 
 const WITHDRAWAL = { kind: 'article', id: 'a1' };

@@ -9,7 +9,7 @@ import { useBookmarkActions } from '@/components/use-bookmark-actions';
 import { useExternalActions } from '@/components/use-external-actions';
 import { useTranslation } from '@/locales/use-translation';
 import { useServices } from '@/services/services';
-import { useBookmark } from '@/stores/bookmarks';
+import { useBookmark } from '@/stores/bookmark-index';
 import { showToast } from '@/stores/toast';
 
 /** The actions on `article` are disabled until it has loaded. */

@@ -6,7 +6,7 @@ import { ListEndNote } from '@/components/list-footer';
 import { StatusPanel } from '@/components/status-panel';
 import type { ItemKind } from '@/domain/retention';
 import { useTranslation } from '@/locales/use-translation';
-import { useBookmarks } from '@/stores/bookmarks';
+import { useBookmarks } from '@/stores/bookmark-index';
 import { pageColumn } from '@/theme/metrics';
 
 import { BookmarkRow } from './bookmark-row';

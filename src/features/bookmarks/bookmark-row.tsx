@@ -6,7 +6,7 @@ import { VideoRow } from '@/components/video-row';
 import { formatDate } from '@/locales/format-time';
 import { useTranslation } from '@/locales/use-translation';
 import type { Bookmark } from '@/stores/bookmark-files';
-import { useBookmarks } from '@/stores/bookmarks';
+import { useBookmarks } from '@/stores/bookmark-index';
 import { useNow } from '@/stores/clock';
 
 import { SwipeToRemove } from './swipe-to-remove';

@@ -12,6 +12,7 @@ import {
 import { advanceTime, renderApp, restartApp } from '@/dev/testing/render-app';
 import { getHeadlines, pressControl } from '@/dev/testing/screen-queries';
 import { addBookmarks, createStorageServices } from '@/dev/testing/storage-helpers';
+import { BOOKMARK_INDEX_PATH } from '@/stores/bookmark-index';
 
 // Metro bundles the source. In the build that Jest resolves, not every callback becomes a worklet.
 jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
@@ -103,8 +104,8 @@ it('restores a bookmark at its index on Undo', async () => {
 });
 
 it('keeps the row and says so when the removal cannot be saved', async () => {
-  await openBookmarks([createArticle()]);
-  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('database or disk is full'));
+  const services = await openBookmarks([createArticle()]);
+  services.files.isDiskFull = true;
 
   await swipeCard('Headline a1');
 
@@ -146,7 +147,8 @@ it.each([
 
 it('lists the bookmarks after a restart with every store corrupt', async () => {
   const services = await openBookmarks(createArticles(2));
-  for (const name of ['bookmarks', 'article-cache', 'withdrawals', 'settings'])
+  await services.files.writeText(BOOKMARK_INDEX_PATH, '{"ver');
+  for (const name of ['article-cache', 'withdrawals', 'settings'])
     await AsyncStorage.setItem(`lokdhara:${name}`, '{"sta');
 
   await restartApp({ services, initialUrl: '/bookmarks' });

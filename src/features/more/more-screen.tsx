@@ -7,7 +7,7 @@ import { ListRow } from '@/components/list-row';
 import { ScreenFrame } from '@/components/screen-frame';
 import { TabTopBar } from '@/components/top-bars';
 import { useTranslation } from '@/locales/use-translation';
-import { useBookmarks } from '@/stores/bookmarks';
+import { useBookmarks } from '@/stores/bookmark-index';
 import { PAGE_MARGIN, pageColumn, spacing } from '@/theme/metrics';
 
 import { AppIdentity } from './app-identity';

@@ -6,7 +6,8 @@ import { filterUnexpired, type ItemKind } from '@/domain/retention';
 import { listPersistedReplies } from '@/queries/persisted-query';
 import type { FileService } from '@/services/files';
 import { readCachedArticle, useArticleCache } from '@/stores/article-cache';
-import { readBookmarkFile, useBookmarks } from '@/stores/bookmarks';
+import { useBookmarks } from '@/stores/bookmark-index';
+import { readBookmarkFile } from '@/stores/bookmarks';
 import { getServerNow } from '@/stores/clock';
 import { articleListItemSchema, videoListItemSchema } from '@/stores/content-schemas';
 

@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { createQueryClient, startRefetchTriggers } from '@/queries/query-client';
 import { type Services, ServicesContext } from '@/services/services';
+import { loadBookmarkIndex } from '@/stores/bookmark-index';
 import { startClock } from '@/stores/clock';
 import { refreshNetworkState, startConnectionMonitor } from '@/stores/connection-monitor';
 import { loadPersistedStores } from '@/stores/persisted-store';
@@ -21,6 +22,7 @@ export function AppProviders({ services, children }: { services: Services; child
     // The app opens with defaults when one of these fails.
     void Promise.allSettled([
       loadPersistedStores(),
+      loadBookmarkIndex(services.files),
       refreshNetworkState(services.network),
       loadFonts(Ionicons.font),
     ]).then(() => setIsReady(true));

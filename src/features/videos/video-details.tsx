@@ -10,7 +10,7 @@ import { useBookmarkActions } from '@/components/use-bookmark-actions';
 import { useExternalActions } from '@/components/use-external-actions';
 import { formatDay } from '@/locales/format-time';
 import { useTranslation } from '@/locales/use-translation';
-import { useBookmark } from '@/stores/bookmarks';
+import { useBookmark } from '@/stores/bookmark-index';
 import { useNow } from '@/stores/clock';
 import { PAGE_MARGIN, radii, spacing, TOUCH_TARGET_SIZE } from '@/theme/metrics';
 

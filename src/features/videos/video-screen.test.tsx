@@ -5,7 +5,7 @@ import { createVideo, DAY_MS, MINUTE_MS, NOW } from '@/dev/testing/factories';
 import { advanceTime, renderApp, restartApp } from '@/dev/testing/render-app';
 import { pressControl } from '@/dev/testing/screen-queries';
 import { createVideoServices } from '@/dev/testing/video-app';
-import { findBookmark } from '@/stores/bookmarks';
+import { findBookmark } from '@/stores/bookmark-index';
 
 const initialUrl = '/video/v1';
 
