@@ -108,7 +108,7 @@ export const articleStates: ScreenState[] = [
       await expectText(context, 'article.listen.start');
     },
   },
-  createStatusState('article-offline', 503, 'article.offline'),
+  createStatusState('article-offline', 503, 'article.offlineMessage'),
   createStatusState('article-expired', 404, 'article.expired.title'),
   createStatusState('article-withdrawn', 410, 'article.withdrawn.title'),
   {

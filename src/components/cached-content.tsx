@@ -2,11 +2,10 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { hasLastRequestFailed } from '@/queries/query-status';
-import { useRefresh } from '@/queries/use-refresh';
 import { useIsOnline } from '@/stores/connection';
 
 import { OfflineBanner } from './offline-banner';
-import { OfflinePanel } from './status-panel';
+import { OfflinePanel } from './offline-panel';
 
 type CachedContentProps = {
   /** Undefined while the query has no data. */
@@ -27,7 +26,6 @@ export function CachedContent({
   skeleton,
   updatedAt,
 }: CachedContentProps) {
-  const { refresh, isRefreshing } = useRefresh();
   const isOffline = !useIsOnline() || hasLastRequestFailed(query);
 
   if (children) {
@@ -39,7 +37,7 @@ export function CachedContent({
     );
   }
   if (isOffline) {
-    return <OfflinePanel message={offlineMessage} onRetry={refresh} isRetrying={isRefreshing} />;
+    return <OfflinePanel message={offlineMessage} />;
   }
   return skeleton;
 }

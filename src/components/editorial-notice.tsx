@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/app-text';
-import { Icon, type IconName } from '@/components/icon';
 import { radii, spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/use-theme';
+
+import { AppText } from './app-text';
+import { Icon, type IconName } from './icon';
 
 /** A correction or a withdrawal by the newsroom. */
 export function EditorialNotice({

@@ -1,6 +1,5 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { useTranslation } from '@/locales/use-translation';
 import { PAGE_MARGIN, pageColumn, radii, spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/use-theme';
 
@@ -31,20 +30,6 @@ export function StatusPanel({ icon, title, message, action }: StatusPanelProps) 
         {action && <Button {...action} style={styles.action} />}
       </View>
     </ScrollView>
-  );
-}
-
-type OfflinePanelProps = { message?: string; onRetry: () => void; isRetrying?: boolean };
-
-export function OfflinePanel({ message, onRetry, isRetrying }: OfflinePanelProps) {
-  const { t } = useTranslation();
-  return (
-    <StatusPanel
-      icon="cloud-offline-outline"
-      title={t('common.offline.title')}
-      message={message ?? t('common.offline.message')}
-      action={{ label: t('common.retry'), onPress: onRetry, isBusy: isRetrying }}
-    />
   );
 }
 

@@ -40,15 +40,15 @@ export function ArticleScreen({
     isFromList,
   );
   const visibleId = pages[index]?.articleId ?? articleId;
-  const state = useArticle(visibleId, true);
-  useArticleVisit(state.isWithdrawn ? undefined : state.article);
+  const { item: article, isWithdrawn, isFetching } = useArticle(visibleId);
+  useArticleVisit(isWithdrawn ? undefined : article);
 
   // The neighbours mount in a second render, so they never delay the visible page.
   const settledIndex = useDeferredValue<number | null>(index, null);
 
   const [narrator] = useState(() => createNarrator(playback.speech));
   const isFocused = useIsFocused();
-  useEffect(() => narrator.stopSpeech, [isFocused, narrator, state.article?.id]);
+  useEffect(() => narrator.stopSpeech, [isFocused, narrator, article?.id]);
 
   const bounceOffset = useSharedValue(0);
   const bounceStyle = useAnimatedStyle(() => ({ transform: [{ translateX: bounceOffset.get() }] }));
@@ -73,8 +73,8 @@ export function ArticleScreen({
   return (
     <ScreenFrame>
       <ArticleToolbar
-        article={state.article}
-        hasImage={Boolean((state.article ?? pages[index]?.listItem)?.imageUrl)}
+        article={article}
+        hasImage={Boolean((article ?? pages[index]?.listItem)?.imageUrl)}
       />
       <Animated.View style={[styles.fill, bounceStyle]}>
         <Pager index={index} onIndexChange={setIndex} onOverscroll={handleOverscroll}>
@@ -93,7 +93,7 @@ export function ArticleScreen({
                     {...page}
                     isVisible={isVisible}
                     // The prefetch waits for the visible article: on 2G they would share the link.
-                    shouldFetch={isVisible || (pageIndex === index + 1 && !state.isFetching)}
+                    shouldFetch={isVisible || (pageIndex === index + 1 && !isFetching)}
                     onListen={narrator.speakArticle}
                   />
                 )}
@@ -102,7 +102,7 @@ export function ArticleScreen({
           })}
         </Pager>
       </Animated.View>
-      {state.article && <NarrationControls narrator={narrator} article={state.article} />}
+      {article && <NarrationControls narrator={narrator} article={article} />}
       {(pages.length > 1 || hasMore) && (
         <ArticleFooter
           nextTitle={pages[index + 1]?.listItem?.title}

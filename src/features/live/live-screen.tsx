@@ -2,10 +2,12 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { OfflineBanner } from '@/components/offline-banner';
 import { ScreenFrame } from '@/components/screen-frame';
-import { OfflinePanel, StatusPanel } from '@/components/status-panel';
+import { OfflinePanel } from '@/components/offline-panel';
+import { StatusPanel } from '@/components/status-panel';
 import { TabTopBar } from '@/components/top-bars';
 import { isLiveStreamActive } from '@/domain/live-stream';
 import { useTranslation } from '@/locales/use-translation';
+import { hasLastRequestFailed } from '@/queries/query-status';
 import { useRefresh } from '@/queries/use-refresh';
 import { useIsOnline } from '@/stores/connection';
 import { PAGE_MARGIN, pageColumn, spacing } from '@/theme/metrics';
@@ -28,31 +30,25 @@ export function LiveScreen() {
 
 function LiveContent() {
   const { t, lang } = useTranslation();
-  const { data: streams, isError } = useLiveStreams(lang);
+  const query = useLiveStreams(lang);
+  const streams = query.data;
   const { refresh, isRefreshing } = useRefresh();
   const isOnline = useIsOnline();
   const isVideoActive = useVideoSession(({ state }) => isLiveStreamActive(state.status));
   const isRadioActive = useRadioSession(({ state }) => isLiveStreamActive(state.status));
-  const retryAction = { label: t('common.retry'), onPress: refresh, isBusy: isRefreshing };
 
   // An active stream keeps its card offline: it resumes on reconnect and needs its pause button.
   if (!isOnline && !isVideoActive && !isRadioActive) {
-    return (
-      <OfflinePanel
-        message={t('live.offlineMessage')}
-        onRetry={refresh}
-        isRetrying={isRefreshing}
-      />
-    );
+    return <OfflinePanel message={t('live.offlineMessage')} />;
   }
-  if (streams ? streams.length === 0 : isError) {
+  if (streams ? streams.length === 0 : hasLastRequestFailed(query)) {
     const reason = streams ? 'notConfigured' : 'loadFailed';
     return (
       <StatusPanel
         icon="radio-outline"
         title={t(`live.${reason}.title`)}
         message={t(`live.${reason}.message`)}
-        action={retryAction}
+        action={{ label: t('common.retry'), onPress: refresh, isBusy: isRefreshing }}
       />
     );
   }

@@ -1,15 +1,16 @@
 import * as v from 'valibot';
 
-import type { Article, ArticleListItem, VideoListItem } from '@/api/types';
+import type { ArticleListItem, VideoListItem } from '@/api/types';
 import type { Language } from '@/domain/language';
 import { filterUnexpired, type ItemKind } from '@/domain/retention';
 import { listPersistedReplies } from '@/queries/persisted-query';
 import type { FileService } from '@/services/files';
-import { readCachedArticle, useArticleCache } from '@/stores/article-cache';
+import { useArticleCache } from '@/stores/article-cache';
 import { useBookmarks } from '@/stores/bookmark-index';
 import { readBookmarkFile } from '@/stores/bookmarks';
 import { getServerNow } from '@/stores/clock';
 import { articleListItemSchema, videoListItemSchema } from '@/stores/content-schemas';
+import { readStoredArticle } from '@/stores/stored-articles';
 
 import { createDocument, type SearchDocument, stripMarkup } from './text-index';
 
@@ -52,13 +53,6 @@ export async function readVideoDocuments(
     documentsById.set(videoId, createDocument(video, [video.title, video.description]));
   }
   return [...documentsById.values()];
-}
-
-async function readStoredArticle(files: FileService, articleId: string): Promise<Article | null> {
-  const cachedArticle = await readCachedArticle(files, articleId);
-  if (cachedArticle) return cachedArticle;
-  const file = await readBookmarkFile(files, 'article', articleId);
-  return file?.kind === 'article' ? file.snapshot : null;
 }
 
 function listBookmarkedIds(itemKind: ItemKind, lang: Language): string[] {

@@ -5,12 +5,11 @@ import { OfflineBanner } from '@/components/offline-banner';
 import { openVideo } from '@/components/open-video';
 import { PagedListView } from '@/components/paged-list-view';
 import { Skeleton } from '@/components/skeleton';
-import { OfflinePanel } from '@/components/status-panel';
+import { OfflinePanel } from '@/components/offline-panel';
 import { VideoRow, VideoRowBlocks } from '@/components/video-row';
 import type { Language } from '@/domain/language';
 import { useTranslation } from '@/locales/use-translation';
 import { useSelectedCategory } from '@/queries/use-categories';
-import { useRefresh } from '@/queries/use-refresh';
 
 import { LeadVideoBlock, LeadVideoCard } from './lead-video-card';
 import { MostWatchedRow } from './most-watched-row';
@@ -21,7 +20,6 @@ const SKELETON_ROW_COUNT = 5;
 /** The category strip and the list of one language. */
 export function VideoFeed({ lang }: { lang: Language }) {
   const { t } = useTranslation();
-  const { refresh, isRefreshing } = useRefresh();
   const [categoryId, setCategoryId] = useSelectedCategory('play', lang);
   const list = useVideoList(lang, categoryId);
   const mostWatched = useMostWatched(lang, list.isScrolled);
@@ -48,13 +46,7 @@ export function VideoFeed({ lang }: { lang: Language }) {
         categoryId={categoryId}
         onChange={setCategoryId}
       />
-      {status === 'offline' && !hasItems && (
-        <OfflinePanel
-          message={t('videos.offlineMessage')}
-          onRetry={refresh}
-          isRetrying={isRefreshing}
-        />
-      )}
+      {status === 'offline' && !hasItems && <OfflinePanel message={t('videos.offlineMessage')} />}
       {status === 'ready' && !hasItems && <EmptyCategoryPanel kind="video" />}
       {(status === 'loading' || hasItems) && (
         <PagedListView

@@ -1,13 +1,10 @@
-import { router } from 'expo-router';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ScreenFrame } from '@/components/screen-frame';
-import { OfflinePanel, StatusPanel } from '@/components/status-panel';
+import { UnavailableItemPanel } from '@/components/unavailable-item-panel';
 import { StackTopBar } from '@/components/top-bars';
 import { VideoStatusOverlay } from '@/components/video-status-overlay';
-import { RETENTION_DAYS } from '@/domain/retention';
 import { useTranslation } from '@/locales/use-translation';
-import { useRefresh } from '@/queries/use-refresh';
 import { useOpenedVideo } from '@/stores/opened-video';
 import { pageColumn, spacing } from '@/theme/metrics';
 
@@ -28,30 +25,14 @@ export function VideoScreen({ videoId }: { videoId: string }) {
 
 function VideoContent({ videoId }: { videoId: string }) {
   const { t } = useTranslation();
-  const { refresh, isRefreshing } = useRefresh();
   const { status, item: video, isWithdrawn } = useVideo(videoId);
   const openedVideo = useOpenedVideo((state) => (state.video?.id === videoId ? state.video : null));
   const listItem = video ?? openedVideo;
 
-  if (status === 'offline') {
-    return (
-      <OfflinePanel
-        message={t('videos.offlineMessage')}
-        onRetry={refresh}
-        isRetrying={isRefreshing}
-      />
-    );
+  if (status !== 'loading' && status !== 'ready') {
+    return <UnavailableItemPanel kind="video" reason={status} />;
   }
-  if (status === 'expired' || status === 'withdrawn') {
-    return (
-      <StatusPanel
-        icon={status === 'expired' ? 'time-outline' : 'remove-circle-outline'}
-        title={t(`videos.${status}.title`)}
-        message={t(`videos.${status}.message`, { dayCount: RETENTION_DAYS.video })}
-        action={{ label: t('videos.latestVideos'), onPress: () => router.dismissTo('/play') }}
-      />
-    );
-  }
+
   return (
     <View style={styles.page}>
       <PlayerFrame>

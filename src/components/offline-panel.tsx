@@ -1,0 +1,17 @@
+import { useTranslation } from '@/locales/use-translation';
+import { useRefresh } from '@/queries/use-refresh';
+
+import { StatusPanel } from './status-panel';
+
+export function OfflinePanel({ message }: { message: string }) {
+  const { t } = useTranslation();
+  const { refresh, isRefreshing } = useRefresh();
+  return (
+    <StatusPanel
+      icon="cloud-offline-outline"
+      title={t('common.offline.title')}
+      message={message}
+      action={{ label: t('common.retry'), onPress: refresh, isBusy: isRefreshing }}
+    />
+  );
+}
