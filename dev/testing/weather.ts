@@ -3,7 +3,7 @@ import type { CityWeather, ForecastDay } from '@/features/weather/types';
 import { getIsoTimeAgo, MINUTE_MS } from './factories';
 import { createTestServices } from './test-services';
 
-export function createForecastDay(overrides: Partial<ForecastDay> = {}): ForecastDay {
+function createForecastDay(overrides: Partial<ForecastDay> = {}): ForecastDay {
   return {
     date: '2027-01-09',
     highC: 20,

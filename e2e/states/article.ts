@@ -3,6 +3,7 @@ import type { TranslationKey } from '@/locales/use-translation';
 
 import { expect } from '../support/fixtures';
 import { getArticleCards } from '../support/lists';
+
 import {
   expectText,
   matchApiPath,

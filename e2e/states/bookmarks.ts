@@ -3,6 +3,7 @@ import type { ArticleListItem, Page, VideoListItem } from '@/api/types';
 import { expect } from '../support/fixtures';
 import { getArticleCards } from '../support/lists';
 import type { Newsroom } from '../support/newsroom';
+
 import type { ScreenState, StateContext } from './screen-state';
 
 const ROW_LANGUAGES = ['en', 'en', 'hi', 'hi', 'en'];

@@ -12,13 +12,13 @@ const ICONS: Record<ItemKind, IconName> = {
 
 export function EmptyCategoryPanel({ kind }: { kind: ItemKind }) {
   const { t } = useTranslation();
-  const { refresh, isRefreshing } = useRefresh();
+  const { refreshScreen, isRefreshing } = useRefresh();
   return (
     <StatusPanel
       icon={ICONS[kind]}
       title={t(`common.list.${kind}.empty`)}
       message={t('common.list.emptyMessage', { dayCount: RETENTION_DAYS[kind] })}
-      action={{ label: t('common.list.refresh'), onPress: refresh, isBusy: isRefreshing }}
+      action={{ label: t('common.list.refresh'), onPress: refreshScreen, isBusy: isRefreshing }}
     />
   );
 }

@@ -18,7 +18,7 @@ import { useAnnouncement } from './use-announcement';
 export function OfflineBanner({ updatedAt }: { updatedAt?: number | null }) {
   const { t, lang } = useTranslation();
   const { colors } = useTheme();
-  const { refresh, isRefreshing } = useRefresh();
+  const { refreshScreen, isRefreshing } = useRefresh();
   const now = useNow();
   useAnnouncement(useIsFocused() ? t('common.offline.label') : undefined);
 
@@ -42,7 +42,7 @@ export function OfflineBanner({ updatedAt }: { updatedAt?: number | null }) {
         <Touchable
           aria-label={t('common.retry')}
           aria-busy={isRefreshing}
-          onPress={refresh}
+          onPress={refreshScreen}
           style={styles.retry}
         >
           {isRefreshing ? (

@@ -5,13 +5,13 @@ import { StatusPanel } from './status-panel';
 
 export function OfflinePanel({ message }: { message: string }) {
   const { t } = useTranslation();
-  const { refresh, isRefreshing } = useRefresh();
+  const { refreshScreen, isRefreshing } = useRefresh();
   return (
     <StatusPanel
       icon="cloud-offline-outline"
       title={t('common.offline.title')}
       message={message}
-      action={{ label: t('common.retry'), onPress: refresh, isBusy: isRefreshing }}
+      action={{ label: t('common.retry'), onPress: refreshScreen, isBusy: isRefreshing }}
     />
   );
 }

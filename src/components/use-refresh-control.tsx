@@ -7,11 +7,11 @@ import { useTheme } from '@/theme/use-theme';
 /** Returns a list's `refreshControl`. Android clones it, so it cannot be a wrapper component. */
 export function useRefreshControl(): ReactElement<RefreshControlProps> {
   const { colors } = useTheme();
-  const { isRefreshing, refresh } = useRefresh();
+  const { isRefreshing, refreshScreen } = useRefresh();
   return (
     <RefreshControl
       refreshing={isRefreshing}
-      onRefresh={refresh}
+      onRefresh={refreshScreen}
       tintColor={colors.textSecondary}
       colors={[colors.onAccent]}
       progressBackgroundColor={colors.accent}

@@ -1,6 +1,6 @@
 import type { PlayerState } from './player-state';
 
-const MAX_CONSECUTIVE_FAILURES = 3;
+const MAXIMUM_CONSECUTIVE_FAILURES = 3;
 const STALL_TIMEOUT_MS = 20_000;
 export const STABLE_PLAYBACK_MS = 10_000;
 const INITIAL_RETRY_DELAY_MS = 1000;
@@ -199,7 +199,7 @@ function handleFailure(state: LiveStreamState, context: LiveStreamContext): Live
     failureCount,
     hasAdaptiveFailed: state.hasAdaptiveFailed || state.playlist === 'adaptive',
   };
-  if (failureCount >= MAX_CONSECUTIVE_FAILURES) {
+  if (failureCount >= MAXIMUM_CONSECUTIVE_FAILURES) {
     return { state: { ...failedState, status: 'error' }, command: 'unload' };
   }
   const retryAt = context.now + INITIAL_RETRY_DELAY_MS * 2 ** (failureCount - 1);

@@ -11,7 +11,7 @@ import { createPersistedStore } from './persisted-store';
 import { enqueueWrite, readJsonFile } from './stored-files';
 import { listImagePaths, type StorageServices, storeLoadedImages } from './stored-images';
 
-export const ARTICLE_CACHE_CAPACITY = 500;
+const ARTICLE_CACHE_CAPACITY = 500;
 export const ARTICLE_DIRECTORY = 'articles';
 
 const FILE_VERSION = 1;

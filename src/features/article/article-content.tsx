@@ -38,8 +38,8 @@ export function ArticleContent({
   const { pageWidth } = usePageWidth();
   const areFontsSettled = useAreReaderFontsSettled();
 
-  const summary = article ?? listItem;
-  const imageUrl = summary?.imageUrl;
+  const headerItem = article ?? listItem;
+  const imageUrl = headerItem?.imageUrl;
   const isLoaded = article !== undefined && areFontsSettled;
 
   return (
@@ -53,8 +53,8 @@ export function ArticleContent({
             message={t('article.withdrawn.notice')}
           />
         )}
-        {summary && areFontsSettled && (
-          <ArticleHeader listItem={summary} article={article} onListen={onListen} />
+        {headerItem && areFontsSettled && (
+          <ArticleHeader listItem={headerItem} article={article} onListen={onListen} />
         )}
         {article?.correctionNote && (
           <EditorialNotice

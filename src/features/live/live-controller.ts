@@ -26,7 +26,7 @@ function createLiveController(audioSource: AudioSource) {
   let player: LivePlayer | null = null;
   let tickTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function dispatch(event: LiveStreamEvent): void {
+  function dispatchEvent(event: LiveStreamEvent): void {
     const { stream, state: previousState } = store.getState();
     const connection = useConnection.getState();
     const { state, command } = reduceLiveStream(previousState, event, {
@@ -40,7 +40,7 @@ function createLiveController(audioSource: AudioSource) {
 
     clearTimeout(tickTimer);
     if (isLiveStreamActive(state.status) || state.sleepTimer !== null) {
-      tickTimer = setTimeout(() => dispatch({ type: 'tick' }), TICK_INTERVAL_MS);
+      tickTimer = setTimeout(() => dispatchEvent({ type: 'tick' }), TICK_INTERVAL_MS);
     }
 
     if (command === 'load' && stream) {
@@ -57,12 +57,12 @@ function createLiveController(audioSource: AudioSource) {
 
   function startStream(stream: LiveStream): void {
     store.setState({ stream });
-    dispatch({ type: 'start' });
+    dispatchEvent({ type: 'start' });
   }
 
   /** Unloads the source, because a paused player keeps downloading a live stream. */
   function pauseStream(): void {
-    dispatch({ type: 'stop' });
+    dispatchEvent({ type: 'stop' });
   }
 
   function closeStream(): void {
@@ -76,7 +76,7 @@ function createLiveController(audioSource: AudioSource) {
     player = livePlayer;
     const removeConnectionListener = useConnection.subscribe((current, previous) => {
       if (current.isConnected !== previous.isConnected || current.type !== previous.type) {
-        dispatch({ type: 'connectionChange' });
+        dispatchEvent({ type: 'connectionChange' });
       }
     });
     return () => {
@@ -86,7 +86,7 @@ function createLiveController(audioSource: AudioSource) {
     };
   }
 
-  return { store, attachPlayer, startStream, pauseStream, closeStream, dispatch };
+  return { store, attachPlayer, startStream, pauseStream, closeStream, dispatchEvent };
 }
 
 export const videoController = createLiveController('liveVideo');

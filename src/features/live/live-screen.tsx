@@ -1,8 +1,8 @@
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { OfflineBanner } from '@/components/offline-banner';
-import { ScreenFrame } from '@/components/screen-frame';
 import { OfflinePanel } from '@/components/offline-panel';
+import { ScreenFrame } from '@/components/screen-frame';
 import { StatusPanel } from '@/components/status-panel';
 import { TabTopBar } from '@/components/top-bars';
 import { isLiveStreamActive } from '@/domain/live-stream';
@@ -32,7 +32,7 @@ function LiveContent() {
   const { t, lang } = useTranslation();
   const query = useLiveStreams(lang);
   const streams = query.data;
-  const { refresh, isRefreshing } = useRefresh();
+  const { refreshScreen, isRefreshing } = useRefresh();
   const isOnline = useIsOnline();
   const isVideoActive = useVideoSession(({ state }) => isLiveStreamActive(state.status));
   const isRadioActive = useRadioSession(({ state }) => isLiveStreamActive(state.status));
@@ -48,7 +48,7 @@ function LiveContent() {
         icon="radio-outline"
         title={t(`live.${reason}.title`)}
         message={t(`live.${reason}.message`)}
-        action={{ label: t('common.retry'), onPress: refresh, isBusy: isRefreshing }}
+        action={{ label: t('common.retry'), onPress: refreshScreen, isBusy: isRefreshing }}
       />
     );
   }

@@ -17,7 +17,7 @@ export function SleepTimerButton() {
   const title = t('live.sleepTimer.title');
 
   function selectDuration(minuteCount: number | null) {
-    radioController.dispatch({ type: 'setSleepTimer', minuteCount });
+    radioController.dispatchEvent({ type: 'setSleepTimer', minuteCount });
     setIsSheetOpen(false);
   }
 

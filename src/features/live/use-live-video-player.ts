@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { useEffect, useRef } from 'react';
+import { type RefObject, useEffect, useRef } from 'react';
 import { AppState } from 'react-native';
 
 import type { VideoPlayerHandle, VideoStatus } from '@/services/playback/playback-services';
@@ -7,8 +7,13 @@ import { useServices } from '@/services/services';
 
 import { videoController } from './live-controller';
 
+type LiveVideoPlayer = {
+  playerRef: RefObject<VideoPlayerHandle | null>;
+  handleStatusChange: (status: VideoStatus) => void;
+};
+
 /** Connects a VideoPlayer to its controller, and closes the stream when nobody can see it. */
-export function useLiveVideoPlayer() {
+export function useLiveVideoPlayer(): LiveVideoPlayer {
   const { api } = useServices();
   const playerRef = useRef<VideoPlayerHandle>(null);
   const isFullscreenRef = useRef(false);
@@ -36,7 +41,7 @@ export function useLiveVideoPlayer() {
 
   function handleStatusChange({ state, isFullscreen }: VideoStatus) {
     isFullscreenRef.current = isFullscreen;
-    videoController.dispatch({ type: 'playerState', playerState: state });
+    videoController.dispatchEvent({ type: 'playerState', playerState: state });
   }
 
   return { playerRef, handleStatusChange };

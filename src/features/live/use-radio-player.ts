@@ -26,7 +26,7 @@ export function useRadioPlayer(): void {
   useEffect(
     () =>
       radio.subscribe((playerState) =>
-        radioController.dispatch({ type: 'playerState', playerState }),
+        radioController.dispatchEvent({ type: 'playerState', playerState }),
       ),
     [radio],
   );

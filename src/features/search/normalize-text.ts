@@ -1,7 +1,7 @@
 // The same rules as the server's search/normalization.py. Both are tested against
 // server/tests/search/normalization_vectors.json.
 
-const MAX_WORD_LENGTH = 64;
+const MAXIMUM_WORD_LENGTH = 64;
 const DEVANAGARI_DIGITS = '०१२३४५६७८९';
 
 // Latin accents, variation selectors, soft hyphen, zero-width and direction marks, byte order mark.
@@ -31,7 +31,7 @@ function splitWords(text: string): string[] {
     .replace(POSSESSIVE_SUFFIX, '')
     .replace(DIGIT_GROUP_SEPARATOR, '')
     .match(WORD);
-  return words?.map((word) => word.slice(0, MAX_WORD_LENGTH)) ?? [];
+  return words?.map((word) => word.slice(0, MAXIMUM_WORD_LENGTH)) ?? [];
 }
 
 function foldSpelling(text: string): string {

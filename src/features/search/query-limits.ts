@@ -1,7 +1,7 @@
-export const MIN_QUERY_LENGTH = 2;
-export const MAX_QUERY_LENGTH = 100;
+export const MINIMUM_QUERY_LENGTH = 2;
+export const MAXIMUM_QUERY_LENGTH = 100;
 
 /** Counts code points, as the server does: one emoji is one character. */
 export function isQueryLongEnough(query: string): boolean {
-  return [...query].length >= MIN_QUERY_LENGTH;
+  return [...query].length >= MINIMUM_QUERY_LENGTH;
 }

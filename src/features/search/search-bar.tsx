@@ -14,7 +14,7 @@ import {
 import { BAR_FONT_SCALE_LIMIT, getTextStyle } from '@/theme/typography';
 import { useTheme } from '@/theme/use-theme';
 
-import { MAX_QUERY_LENGTH } from './query-limits';
+import { MAXIMUM_QUERY_LENGTH } from './query-limits';
 
 type SearchBarProps = {
   label: string;
@@ -49,7 +49,7 @@ export function SearchBar({ label, text, onChangeText, onSubmit }: SearchBarProp
           cursorColor={colors.primary}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           value={text}
-          maxLength={MAX_QUERY_LENGTH}
+          maxLength={MAXIMUM_QUERY_LENGTH}
           autoFocus
           autoCapitalize="none"
           // An English keyboard would replace romanised Hindi with English words.

@@ -6,7 +6,7 @@ import { ScreenFrame } from '@/components/screen-frame';
 import { containsDevanagari } from '@/domain/language';
 import { useTranslation } from '@/locales/use-translation';
 
-import { isQueryLongEnough, MIN_QUERY_LENGTH } from './query-limits';
+import { isQueryLongEnough, MINIMUM_QUERY_LENGTH } from './query-limits';
 import { RecentSearchList } from './recent-search-list';
 import { addRecentSearch } from './recent-searches';
 import { SearchBar } from './search-bar';
@@ -58,7 +58,7 @@ export function SearchScreen<Item extends SearchItem>({ scope }: { scope: Search
         {query !== '' && !isSearching ? (
           <SearchNote
             icon="information-circle-outline"
-            message={t('search.tooShort', { characterCount: MIN_QUERY_LENGTH })}
+            message={t('search.tooShort', { characterCount: MINIMUM_QUERY_LENGTH })}
           />
         ) : (
           results.isOffline && (

@@ -41,7 +41,7 @@ const REFRESHABLE_ROUTE_NAMES = ['index', 'play', 'weather'];
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { refresh } = useRefresh();
+  const { refreshScreen } = useRefresh();
   const refreshActions = [{ name: 'refresh', label: t('common.list.refresh') }];
 
   function selectTab(routeName: string) {
@@ -72,7 +72,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               key={routeName}
               isSelected={isSelected}
               accessibilityActions={isRefreshable ? refreshActions : []}
-              onAccessibilityAction={refresh}
+              onAccessibilityAction={refreshScreen}
               onPress={() => selectTab(routeName)}
               style={styles.tab}
             >

@@ -43,7 +43,7 @@ export function SocialScreen() {
 
 function PostList({ posts }: { posts: SocialPost[] }) {
   const { t } = useTranslation();
-  const { refresh, isRefreshing } = useRefresh();
+  const { refreshScreen, isRefreshing } = useRefresh();
   const refreshControl = useRefreshControl();
   const visiblePosts = useUnwithdrawnItems('social', posts);
 
@@ -53,7 +53,7 @@ function PostList({ posts }: { posts: SocialPost[] }) {
         icon="chatbubbles-outline"
         title={t('social.empty.title')}
         message={t('social.empty.message')}
-        action={{ label: t('social.empty.action'), onPress: refresh, isBusy: isRefreshing }}
+        action={{ label: t('social.empty.action'), onPress: refreshScreen, isBusy: isRefreshing }}
       />
     );
   }

@@ -1,8 +1,8 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ScreenFrame } from '@/components/screen-frame';
-import { UnavailableItemPanel } from '@/components/unavailable-item-panel';
 import { StackTopBar } from '@/components/top-bars';
+import { UnavailableItemPanel } from '@/components/unavailable-item-panel';
 import { VideoStatusOverlay } from '@/components/video-status-overlay';
 import { useTranslation } from '@/locales/use-translation';
 import { useOpenedVideo } from '@/stores/opened-video';

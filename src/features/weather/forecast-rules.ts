@@ -34,7 +34,10 @@ export function getOverallRange(days: readonly TemperatureRange[]): TemperatureR
 }
 
 /** Returns the fractions of a track spanning `scale` that lie before, within and after `range`. */
-export function getBarFractions(range: TemperatureRange, scale: TemperatureRange) {
+export function getBarFractions(
+  range: TemperatureRange,
+  scale: TemperatureRange,
+): { before: number; within: number; after: number } {
   const spanC = scale.highC - scale.lowC;
   if (spanC === 0) return { before: 0, within: 1, after: 0 };
   return {

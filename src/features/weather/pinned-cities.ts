@@ -24,7 +24,9 @@ export function useOrderedCities(cities: CityWeather[]): CityWeather[] {
   ];
 }
 
-export function useCityPin(city: CityWeather) {
+type CityPin = { isPinned: boolean; actionLabel: string; togglePin: () => void };
+
+export function useCityPin(city: CityWeather): CityPin {
   const { t, lang } = useTranslation();
   const isPinned = usePinnedCities(({ cityIds }) => cityIds.includes(city.cityId));
 

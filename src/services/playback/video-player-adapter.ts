@@ -3,10 +3,17 @@ import { shallow } from 'zustand/shallow';
 
 import type { PlayerState } from '@/domain/player-state';
 
-import type { VideoStatus } from './playback-services';
+import type { VideoPlayerHandle, VideoStatus } from './playback-services';
+
+type VideoPlayerAdapter = {
+  commands: Omit<VideoPlayerHandle, 'enterFullscreen' | 'exitFullscreen'>;
+  setFullscreen: (isFullscreen: boolean) => void;
+  /** Returns the unsubscribe function. */
+  subscribe: (onStatusChange: (status: VideoStatus) => void) => () => void;
+};
 
 /** Wraps an expo-video player's commands, and merges its events into one VideoStatus. */
-export function createVideoPlayerAdapter(player: VideoPlayer) {
+export function createVideoPlayerAdapter(player: VideoPlayer): VideoPlayerAdapter {
   let listener: ((status: VideoStatus) => void) | null = null;
   let sourceStatus: VideoPlayerStatus = 'idle';
   /** Identifies the current load; null without a source. */

@@ -6,7 +6,7 @@ export type TableCell<Content> = {
 };
 
 /** `content` is null where a cell from a row above continues, or where a row is short. */
-export type PlacedCell<Content> = { content: Content | null; widthEm: number };
+export type SizedCell<Content> = { content: Content | null; widthEm: number };
 
 const AVERAGE_CHARACTER_WIDTH_EM = 0.62;
 const CELL_PADDING_EM = 2;
@@ -14,26 +14,26 @@ const COLUMN_WIDTH_EM = { minimum: 4, maximum: 14 };
 const MAXIMUM_COLUMN_SPAN = 50;
 
 /** Gives every cell a width, so that the columns of separately laid out rows line up. */
-export function layOutTable<Content>(rows: TableCell<Content>[][]): PlacedCell<Content>[][] {
+export function layOutTable<Content>(rows: TableCell<Content>[][]): SizedCell<Content>[][] {
   const grid = createGrid(rows);
   const columnCount = Math.max(0, ...grid.map((slots) => slots.length));
-  const columnWidths = Array.from({ length: columnCount }, (_, column) =>
-    getColumnWidth(grid.map((slots) => slots[column])),
+  const columnWidths = Array.from({ length: columnCount }, (_, columnIndex) =>
+    getColumnWidth(grid.map((slots) => slots[columnIndex])),
   );
 
   return grid.map((slots, rowIndex) => {
-    const placedCells: PlacedCell<Content>[] = [];
-    columnWidths.forEach((widthEm, column) => {
-      const cell = slots[column];
-      const previousCell = placedCells.at(-1);
-      if (cell && previousCell && cell === slots[column - 1]) previousCell.widthEm += widthEm;
+    const sizedCells: SizedCell<Content>[] = [];
+    columnWidths.forEach((widthEm, columnIndex) => {
+      const cell = slots[columnIndex];
+      const previousCell = sizedCells.at(-1);
+      if (cell && previousCell && cell === slots[columnIndex - 1]) previousCell.widthEm += widthEm;
       else
-        placedCells.push({
+        sizedCells.push({
           content: cell && rows[rowIndex]?.includes(cell) ? cell.content : null,
           widthEm,
         });
     });
-    return placedCells;
+    return sizedCells;
   });
 }
 
@@ -41,13 +41,13 @@ export function layOutTable<Content>(rows: TableCell<Content>[][]): PlacedCell<C
 function createGrid<Cell extends TableCell<unknown>>(rows: Cell[][]): (Cell | undefined)[][] {
   const grid = rows.map((): (Cell | undefined)[] => []);
   rows.forEach((cells, rowIndex) => {
-    let column = 0;
+    let columnIndex = 0;
     for (const cell of cells) {
-      while (grid[rowIndex]?.[column]) column += 1;
-      const endColumn = column + Math.min(cell.columnSpan, MAXIMUM_COLUMN_SPAN);
+      while (grid[rowIndex]?.[columnIndex]) columnIndex += 1;
+      const endIndex = columnIndex + Math.min(cell.columnSpan, MAXIMUM_COLUMN_SPAN);
       for (const slots of grid.slice(rowIndex, rowIndex + cell.rowSpan)) {
-        slots.length = Math.max(slots.length, endColumn);
-        slots.fill(cell, column, endColumn);
+        slots.length = Math.max(slots.length, endIndex);
+        slots.fill(cell, columnIndex, endIndex);
       }
     }
   });

@@ -16,14 +16,14 @@ const STALL_TIMEOUT_MS = 20_000;
 /** Chooses what is drawn over the video surface. */
 export function PlayerOverlay({ playback }: { playback: VideoPlayback }) {
   const { t } = useTranslation();
-  const { refresh } = useRefresh();
+  const { refreshScreen } = useRefresh();
   const { state, hasVideoFrame, playVideo } = playback;
   const isConnected = useConnection((connection) => connection.isConnected);
   const isStalled = useIsStalled(playback);
 
   function retryConnection() {
     // The system's offline state can be stale, and any reply from the API ends it.
-    refresh();
+    refreshScreen();
     playVideo();
   }
 

@@ -2,8 +2,18 @@ import { useEffect, useState } from 'react';
 
 const HIDE_TIMEOUT_MS = 3_000;
 
+type ControlsVisibility = {
+  isVisible: boolean;
+  setIsDragging: (isDragging: boolean) => void;
+  /** Also restarts the timeout. */
+  showControls: () => void;
+  hideControls: () => void;
+  /** Shows the controls without a timeout, which would take the focus from a screen reader. */
+  pinControls: () => void;
+};
+
 /** Controls are visible unless `isPlaying`, and then for HIDE_TIMEOUT_MS after each use. */
-export function useControlsVisibility(isPlaying: boolean) {
+export function useControlsVisibility(isPlaying: boolean): ControlsVisibility {
   const [isHidden, setIsHidden] = useState(false);
   const [isPinned, setIsPinned] = useState(false);
   const [isDragging, setIsDragging] = useState(false);
@@ -19,13 +29,11 @@ export function useControlsVisibility(isPlaying: boolean) {
   return {
     isVisible: isPinned || !isHidden,
     setIsDragging,
-    /** Also restarts the timeout. */
     showControls() {
       setIsHidden(false);
       setShowCount((count) => count + 1);
     },
     hideControls: () => setIsHidden(true),
-    /** Shows the controls without a timeout, which would take the focus from a screen reader. */
     pinControls: () => setIsPinned(true),
   };
 }

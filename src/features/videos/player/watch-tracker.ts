@@ -15,8 +15,10 @@ const SAVE_INTERVAL_SEC = 5;
 /** A video that stopped this close to its start or its end starts from the beginning. */
 const RESUME_MARGIN_SEC = 3;
 
+type WatchTracker = { recordStatus: (status: VideoStatus) => void; savePosition: () => void };
+
 /** Stores the resume position of `videoId`, and reports one view after VIEW_DURATION_SEC. */
-export function createWatchTracker(api: ApiClient, videoId: string) {
+export function createWatchTracker(api: ApiClient, videoId: string): WatchTracker {
   let lastStatus: VideoStatus | null = null;
   let playedSec = 0;
 
