@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 
 import { getIsoTimeAgo, MINUTE_MS } from '@/dev/testing/factories';
-import { renderApp, restartApp } from '@/dev/testing/render-app';
+import { renderApp, restartApp, suspendApp } from '@/dev/testing/render-app';
 import { getImageUris, pressControl } from '@/dev/testing/screen-queries';
 import { createTestServices } from '@/dev/testing/test-services';
 
@@ -84,6 +84,14 @@ it('opens a pressed post in the in-app browser', async () => {
   await pressControl(/^Polling/, 'link');
 
   expect(openBrowserAsync).toHaveBeenCalledWith(ENGLISH_POST.url, expect.anything());
+});
+
+it('does not reload the posts on the return from the browser', async () => {
+  const { server } = await renderSocial();
+
+  await suspendApp(MINUTE_MS);
+
+  expect(server.getRequests('/social')).toHaveLength(1);
 });
 
 it('shows a skeleton until the reply arrives', async () => {
