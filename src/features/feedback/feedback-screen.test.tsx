@@ -169,10 +169,17 @@ describe('typed text', () => {
     expect(screen.getByLabelText('Message')).toHaveDisplayValue(MESSAGE);
   });
 
-  it('is cleared by a submission, also after a restart', async () => {
+  it('is cleared by a submission', async () => {
+    await renderFeedback();
+
+    await submitMessage();
+
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
+  });
+
+  it('is not restored after a submission', async () => {
     const { services } = await renderFeedback();
     await submitMessage();
-    expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
 
     await restartApp({ services, initialUrl: '/feedback' });
 

@@ -10,11 +10,15 @@ it('shows a skeleton while GET /config is pending', async () => {
   expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
 });
 
-it('shows both cards and loads no stream', async () => {
+it.each(['Watch live', 'Listen live'])('offers "%s"', async (name) => {
+  await renderLiveTab();
+
+  expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+});
+
+it('loads no stream by itself', async () => {
   const { video, radio } = await renderLiveTab();
 
-  expect(screen.getByRole('button', { name: 'Watch live' })).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Listen live' })).toBeOnTheScreen();
   expect([...video.loadedUrls, ...radio.loadedUrls]).toEqual([]);
 });
 

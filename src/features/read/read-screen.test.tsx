@@ -231,6 +231,15 @@ describe('most read', () => {
     expect(screen.getByRole('button', { name: 'Number 1, Headline a2' })).toBeOnTheScreen();
   });
 
+  it('gives an opened article the ranking as its swipe order', async () => {
+    await renderMostRead();
+    await pressControl('Number 1, Headline a2');
+
+    await pressControl('Next story');
+
+    expect(screen.getByText('Body a1')).toBeOnTheScreen();
+  });
+
   it('is absent from a category', async () => {
     await renderMostRead();
 

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { useColorScheme } from 'react-native';
 
 import { createArticle } from '@/dev/testing/factories';
 import { renderApp, restartApp } from '@/dev/testing/render-app';
@@ -26,6 +27,14 @@ it('applies night mode to the screen at once', async () => {
   await openSettings();
 
   await pressControl('On', 'radio');
+
+  expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({
+    color: darkColors.textPrimary,
+  });
+});
+
+it("follows the system's dark scheme by default", async () => {
+  await jest.mocked(useColorScheme).withImplementation(() => 'dark', openSettings);
 
   expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({
     color: darkColors.textPrimary,
