@@ -49,7 +49,10 @@ export function ToastHost() {
   }
 
   return (
-    <View style={[styles.host, { bottom: insets.bottom + TAB_BAR_HEIGHT + offset + spacing.md }]}>
+    <View
+      testID="toast-host"
+      style={[styles.host, { bottom: insets.bottom + TAB_BAR_HEIGHT + offset + spacing.md }]}
+    >
       {toast && (
         <Animated.View
           role="status"

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '@/dev/testing/factories';
 import { LOWEST_RADIO_URL, renderLiveTab } from '@/dev/testing/live-app';
@@ -6,6 +6,7 @@ import { advanceTime, setAppState } from '@/dev/testing/render-app';
 import { pressControl } from '@/dev/testing/screen-queries';
 import { formatTime } from '@/locales/format-time';
 import { requestAudioFocus } from '@/stores/audio-focus';
+import { spacing, TAB_BAR_HEIGHT } from '@/theme/metrics';
 
 async function startRadio() {
   const app = await renderLiveTab();
@@ -102,6 +103,35 @@ describe('mini-player', () => {
 
     expect(radio.url).toBeNull();
     expect(screen.queryByText('Lokdhara Radio')).not.toBeOnTheScreen();
+  });
+});
+
+describe('a toast', () => {
+  const MINI_PLAYER_HEIGHT = 56;
+  const DEFAULT_BOTTOM = TAB_BAR_HEIGHT + spacing.md;
+
+  async function showMiniPlayer() {
+    await startRadio();
+    await pressControl('Read', 'tab');
+    fireEvent(screen.getByText('Lokdhara Radio'), 'layout', {
+      nativeEvent: { layout: { height: MINI_PLAYER_HEIGHT } },
+    });
+  }
+
+  it('is drawn above the mini-player', async () => {
+    await showMiniPlayer();
+
+    expect(screen.getByTestId('toast-host')).toHaveStyle({
+      bottom: DEFAULT_BOTTOM + MINI_PLAYER_HEIGHT,
+    });
+  });
+
+  it('returns to the tab bar when the mini-player is closed', async () => {
+    await showMiniPlayer();
+
+    await pressControl('Close radio');
+
+    expect(screen.getByTestId('toast-host')).toHaveStyle({ bottom: DEFAULT_BOTTOM });
   });
 });
 
