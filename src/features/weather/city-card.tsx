@@ -54,7 +54,7 @@ export function CityCard({ city }: { city: CityWeather }) {
       accessibilityActions={[{ name: 'togglePin', label: actionLabel }]}
       onAccessibilityAction={togglePin}
       onPress={() =>
-        router.push({ pathname: '/weather/[cityId]', params: { cityId: city.cityId } })
+        router.navigate({ pathname: '/weather/[cityId]', params: { cityId: city.cityId } })
       }
       onLongPress={() => {
         playSelectionHaptic();

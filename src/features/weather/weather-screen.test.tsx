@@ -69,6 +69,18 @@ it('opens the forecast of a pressed city', async () => {
   expect(screen.getByRole('heading', { name: 'Mumbai' })).toBeOnTheScreen();
 });
 
+it('opens one forecast after a double press', async () => {
+  await renderWeather();
+  const card = screen.getByRole('button', { name: /^Mumbai/ });
+  fireEvent.press(card);
+  fireEvent.press(card);
+  await advanceTime(0);
+
+  await pressControl('Back');
+
+  expect(screen).toHavePathname('/weather');
+});
+
 it('refetches after 10 minutes', async () => {
   const { server } = await renderWeather([DELHI]);
   server.setResponse('/weather', { body: [{ ...DELHI, tempC: 19 }] });
