@@ -10,32 +10,25 @@ import { useTheme } from '@/theme/use-theme';
 import { AppText } from './app-text';
 import { Icon } from './icon';
 import { Touchable } from './touchable';
-import { type NewsImageSource, type NewsImageState, useNewsImage } from './use-news-image';
+import type { NewsImageState } from './use-news-image';
 
 const FADE_DURATION_MS = 200;
 
-type NewsImageProps = NewsImageSource & {
+type NewsImageViewProps = {
+  image: NewsImageState;
+  width: number;
   aspectRatio?: number;
   /** Without it the image is decorative. */
   alt?: string | null;
   /** `contain` shows the whole of a picture whose aspect ratio is unknown. */
   contentFit?: 'cover' | 'contain';
+  /** A card is one focus stop, so it offers the placeholder's action itself: see ImageCard. */
+  isInCard?: boolean;
   onLoad?: () => void;
   style?: StyleProp<ViewStyle>;
 };
 
 /** Every picture from the API: it fades in over a reserved box and follows the data saver. */
-export function NewsImage({ url, usage, ...props }: NewsImageProps) {
-  const image = useNewsImage({ url, usage, width: props.width });
-  return <NewsImageView image={image} {...props} />;
-}
-
-type NewsImageViewProps = Omit<NewsImageProps, 'url' | 'usage'> & {
-  image: NewsImageState;
-  /** A card is one focus stop, so it offers the placeholder's action itself: see ImageCard. */
-  isInCard?: boolean;
-};
-
 export function NewsImageView({
   image,
   width,

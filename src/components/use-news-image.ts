@@ -7,7 +7,7 @@ import { useServices } from '@/services/services';
 import { useIsOnline, useIsSlowNetwork, useShouldLoadImages } from '@/stores/connection';
 import { getRenditionUrl } from '@/stores/stored-images';
 
-export type NewsImageSource = {
+type NewsImageSource = {
   /** A root-relative `imageUrl` or `thumbUrl` from the API. */
   url: string | null;
   usage: ImageUsage;

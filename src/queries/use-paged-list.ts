@@ -2,7 +2,7 @@ import { hashKey, type QueryKey, useInfiniteQuery } from '@tanstack/react-query'
 
 import type { Page } from '@/api/types';
 import type { ItemKind } from '@/domain/retention';
-import { useConnection } from '@/stores/connection';
+import { useIsConnected } from '@/stores/connection';
 
 import { getOlderPagesStatus, mergePages, type OlderPagesStatus } from './pages';
 import { usePersistedQuery } from './persisted-query';
@@ -49,7 +49,7 @@ export function usePagedList<Item extends { id: string; publishedAt: string }>({
   shouldPoll = true,
 }: PagedListOptions<Item>): PagedList<Item> {
   const scrollState = useScrollState(hashKey(queryKey));
-  const isConnected = useConnection((state) => state.isConnected);
+  const isConnected = useIsConnected();
 
   const firstPageQuery = usePersistedQuery({
     queryKey: [...queryKey, 'first'],

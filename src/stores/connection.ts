@@ -36,6 +36,11 @@ export function selectQuality(state: ConnectionState): ConnectionQuality {
   return { type: state.type, isSlow: selectIsSlow(state) };
 }
 
+/** The device's link alone, whether or not the API answers. */
+export function useIsConnected(): boolean {
+  return useConnection((state) => state.isConnected);
+}
+
 export function useIsOnline(): boolean {
   return useConnection(selectIsOnline);
 }

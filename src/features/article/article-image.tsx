@@ -1,12 +1,13 @@
 import { type ComponentProps, use } from 'react';
 
-import { NewsImage } from '@/components/news-image';
+import { NewsImageView } from '@/components/news-image';
+import { useNewsImage } from '@/components/use-news-image';
 import { useServices } from '@/services/services';
 import { storeLoadedImages } from '@/stores/stored-images';
 
 import { PageVisibilityContext } from './page-visibility';
 
-type ArticleImageProps = Omit<ComponentProps<typeof NewsImage>, 'usage' | 'onLoad'> & {
+type ArticleImageProps = Omit<ComponentProps<typeof NewsImageView>, 'image' | 'onLoad'> & {
   url: string;
 };
 
@@ -14,10 +15,10 @@ type ArticleImageProps = Omit<ComponentProps<typeof NewsImage>, 'usage' | 'onLoa
 export function ArticleImage({ url, ...props }: ArticleImageProps) {
   const services = useServices();
   const isUnvisited = use(PageVisibilityContext) === 'unvisited';
+  const image = useNewsImage({ url: isUnvisited ? null : url, usage: 'lead', width: props.width });
   return (
-    <NewsImage
-      url={isUnvisited ? null : url}
-      usage="lead"
+    <NewsImageView
+      image={image}
       onLoad={() => void storeLoadedImages(services, [url])}
       {...props}
     />

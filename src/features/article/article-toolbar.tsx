@@ -2,8 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import type { Article } from '@/api/types';
+import { BottomSheet } from '@/components/bottom-sheet';
 import { IconButton } from '@/components/icon-button';
-import { TextSettingsSheet } from '@/components/text-settings-sheet';
+import { TextSettingsControls } from '@/components/text-settings-controls';
 import { StackTopBar } from '@/components/top-bars';
 import { useBookmarkActions } from '@/components/use-bookmark-actions';
 import { useExternalActions } from '@/components/use-external-actions';
@@ -43,7 +44,13 @@ export function ArticleToolbar({ article, hasImage }: { article?: Article; hasIm
           onPress={() => article && shareItem(article)}
         />
       </StackTopBar>
-      <TextSettingsSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+      <BottomSheet
+        title={t('common.textSettings.title')}
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+      >
+        <TextSettingsControls />
+      </BottomSheet>
     </>
   );
 }

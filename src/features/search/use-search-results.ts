@@ -5,7 +5,7 @@ import { getOlderPagesStatus, mergePages, type OlderPagesStatus } from '@/querie
 import { STALE_TIME_MS } from '@/queries/query-client';
 import { usePublicItems } from '@/queries/use-public-items';
 import { useServices } from '@/services/services';
-import { useConnection } from '@/stores/connection';
+import { useConnection, useIsConnected } from '@/stores/connection';
 import { useUnwithdrawnItems } from '@/stores/withdrawals';
 
 import { isQueryLongEnough } from './query-limits';
@@ -45,7 +45,7 @@ function useServerResults<Item extends SearchItem>({
   isTyping,
 }: SearchRequest<Item>): SearchResults<Item> | null {
   const { api } = useServices();
-  const isConnected = useConnection((state) => state.isConnected);
+  const isConnected = useIsConnected();
   const isApiReachable = useConnection((state) => state.isApiReachable);
 
   const fetchPage = (before?: string, signal?: AbortSignal) =>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { BottomSheet } from '@/components/bottom-sheet';
 import { ListRow } from '@/components/list-row';
-import { TextSettingsControls } from '@/components/text-settings-sheet';
+import { TextSettingsControls } from '@/components/text-settings-controls';
 import { useTranslation } from '@/locales/use-translation';
 import { useSettings } from '@/stores/settings';
 import { useArticleTypography } from '@/theme/article-typography';

@@ -4,7 +4,7 @@ import { useAnnouncement } from '@/components/use-announcement';
 import { VideoStatusOverlay } from '@/components/video-status-overlay';
 import { useTranslation } from '@/locales/use-translation';
 import { useRefresh } from '@/queries/use-refresh';
-import { useConnection } from '@/stores/connection';
+import { useIsConnected } from '@/stores/connection';
 
 import { PlayerControls } from './player-controls';
 import { StartOverlay } from './start-overlay';
@@ -18,7 +18,7 @@ export function PlayerOverlay({ playback }: { playback: VideoPlayback }) {
   const { t } = useTranslation();
   const { refreshScreen } = useRefresh();
   const { state, hasVideoFrame, playVideo } = playback;
-  const isConnected = useConnection((connection) => connection.isConnected);
+  const isConnected = useIsConnected();
   const isStalled = useIsStalled(playback);
 
   function retryConnection() {

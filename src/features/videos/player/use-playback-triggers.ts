@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { AppState, type AppStateStatus } from 'react-native';
 
-import { useConnection, useIsSlowNetwork } from '@/stores/connection';
+import { useIsConnected, useIsSlowNetwork } from '@/stores/connection';
 
 import type { VideoPlayback } from './use-video-playback';
 
@@ -10,7 +10,7 @@ import type { VideoPlayback } from './use-video-playback';
 export function usePlaybackTriggers(playback: VideoPlayback): void {
   const isFocused = useIsFocused();
   const isSlow = useIsSlowNetwork();
-  const isConnected = useConnection((state) => state.isConnected);
+  const isConnected = useIsConnected();
 
   const handleConnect = useEffectEvent(() => {
     const isVisible = isFocused && AppState.currentState === 'active';

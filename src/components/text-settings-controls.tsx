@@ -12,17 +12,7 @@ import { BAR_FONT_SCALE_LIMIT } from '@/theme/typography';
 import { useTheme } from '@/theme/use-theme';
 
 import { AppText } from './app-text';
-import { BottomSheet } from './bottom-sheet';
 import { Touchable } from './touchable';
-
-export function TextSettingsSheet({ isOpen, onClose }: { isOpen: boolean; onClose: () => void }) {
-  const { t } = useTranslation();
-  return (
-    <BottomSheet title={t('common.textSettings.title')} isOpen={isOpen} onClose={onClose}>
-      <TextSettingsControls />
-    </BottomSheet>
-  );
-}
 
 export function TextSettingsControls() {
   const { t } = useTranslation();
