@@ -13,8 +13,9 @@ import { createPushService } from '@/features/alerts/create-push-service';
 import { setSubscribedLanguage } from '@/features/alerts/poll-alerts';
 import { loadPersistedStores } from '@/stores/persisted-store';
 
-import { fetchOverHttp, startServer } from './server-process';
 import { API_URL, PUBLISH_TOKEN } from '../support/environment';
+
+import { fetchOverHttp, startServer } from './server-process';
 
 const TITLE = 'चक्रवात तट से टकराया';
 

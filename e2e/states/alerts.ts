@@ -1,8 +1,9 @@
 import type { ArticleListItem, Page } from '@/api/types';
 
-import { matchApiPath, type ScreenState } from './screen-state';
 import { expect } from '../support/fixtures';
 import { getArticleCards } from '../support/lists';
+
+import { matchApiPath, type ScreenState } from './screen-state';
 
 const FIRST_LAUNCH_STORES = { 'alert-explanation': null };
 

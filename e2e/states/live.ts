@@ -2,6 +2,7 @@ import { STAND_IN_URL } from '../support/environment';
 import { expect } from '../support/fixtures';
 import { getArticleCards } from '../support/lists';
 import { expectPlaybackToAdvance, trackPlayedMedia } from '../support/media';
+
 import {
   expectText,
   matchApiPath,

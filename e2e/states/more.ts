@@ -1,4 +1,5 @@
 import { expect } from '../support/fixtures';
+
 import { matchApiPath, type ScreenState, type StateContext } from './screen-state';
 
 const PARTIAL_PROGRESS = { savedCount: 9, totalCount: 30 };

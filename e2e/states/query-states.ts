@@ -1,7 +1,8 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { matchApiPath, type ScreenState, type StateContext } from './screen-state';
 import { expect } from '../support/fixtures';
+
+import { matchApiPath, type ScreenState, type StateContext } from './screen-state';
 
 type QueryScreen = {
   name: string;

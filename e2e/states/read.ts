@@ -2,6 +2,7 @@ import type { ArticleListItem, Page } from '@/api/types';
 
 import { expect } from '../support/fixtures';
 import { getArticleCards, scrollUntilVisible } from '../support/lists';
+
 import { matchApiPath, type ScreenState, type StateContext } from './screen-state';
 
 const isOlderPageUrl = (url: URL) => url.searchParams.has('before');

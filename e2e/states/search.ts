@@ -1,6 +1,7 @@
-import { matchApiPath, type ScreenState, type StateContext } from './screen-state';
 import { expect } from '../support/fixtures';
 import { getArticleCards } from '../support/lists';
+
+import { matchApiPath, type ScreenState, type StateContext } from './screen-state';
 
 const QUERIES = { en: 'rain', hi: 'kisan' };
 const RECENT_SEARCHES = {

@@ -1,4 +1,5 @@
 import { expect } from '../support/fixtures';
+
 import { matchApiPath, type ScreenState } from './screen-state';
 
 export const shellStates: ScreenState[] = [

@@ -1,6 +1,7 @@
+import { expect } from '../support/fixtures';
+
 import { createQueryStates } from './query-states';
 import { matchApiPath, type ScreenState } from './screen-state';
-import { expect } from '../support/fixtures';
 
 export const socialStates: ScreenState[] = [
   ...createQueryStates({

@@ -1,5 +1,9 @@
 import type { Page, VideoListItem } from '@/api/types';
 
+import { expect } from '../support/fixtures';
+import { scrollUntilVisible } from '../support/lists';
+import { expectPlaybackToAdvance, trackPlayedMedia } from '../support/media';
+
 import {
   expectText,
   matchApiPath,
@@ -8,9 +12,6 @@ import {
   type StateContext,
   waitForLayout,
 } from './screen-state';
-import { expect } from '../support/fixtures';
-import { scrollUntilVisible } from '../support/lists';
-import { expectPlaybackToAdvance, trackPlayedMedia } from '../support/media';
 
 type LaunchOptions = Parameters<StateContext['launchApp']>[1];
 

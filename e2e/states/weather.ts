@@ -1,9 +1,10 @@
 import type { CityWeather, ConditionCode } from '@/features/weather/types';
 import { en } from '@/locales/en';
 
+import { expect } from '../support/fixtures';
+
 import { createQueryStates } from './query-states';
 import { matchApiPath, type ScreenState, type StateContext } from './screen-state';
-import { expect } from '../support/fixtures';
 
 const DAY_MS = 86_400_000;
 const CONDITION_CODES = [...Object.keys(en.weather.conditions), 'unknown'] as ConditionCode[];
