@@ -168,7 +168,7 @@ describe('with a bookmark', () => {
 
     await restartApp({ services, initialUrl });
 
-    expect(screen.getByText(/^The newsroom withdrew this story/)).toBeOnTheScreen();
+    expect(screen.getByText(/You’re reading the copy you saved/)).toBeOnTheScreen();
     expect(screen.getByText('Body a1')).toBeOnTheScreen();
   });
 

@@ -76,7 +76,7 @@ describe('submission', () => {
 
     await submitMessage();
 
-    expect(screen.getByText('Saved. We’ll send it when you are back online.')).toBeOnTheScreen();
+    expect(screen.getByText('Saved. We’ll send it when you’re back online.')).toBeOnTheScreen();
   });
 
   it('stores one draft after a double press', async () => {

@@ -110,7 +110,7 @@ it('says which Hindi word the server read', async () => {
 
   await typeQuery('chunav');
 
-  expect(screen.getByText('Showing results for चुनाव')).toBeOnTheScreen();
+  expect(screen.getByText('Showing results for “चुनाव”')).toBeOnTheScreen();
 });
 
 it('searches Hindi content for Latin text when the language is Hindi', async () => {
