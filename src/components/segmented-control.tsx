@@ -6,6 +6,7 @@ import { useTheme } from '@/theme/use-theme';
 
 import { AppText } from './app-text';
 import { Touchable } from './touchable';
+import { useIsLargeText } from './use-is-large-text';
 
 export type Option<Value> = {
   value: Value;
@@ -34,6 +35,10 @@ export function SegmentedControl<Value extends string>({
   isCompact = false,
 }: SegmentedControlProps<Value>) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
+  // With three options or large text, equal widths would wrap the longest label on 320 dp.
+  const hasEqualWidths = options.length === 2 && !isLargeText;
+  const targetStyle = [styles.target, hasEqualWidths && styles.equalWidthTarget];
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       <View
@@ -53,7 +58,7 @@ export function SegmentedControl<Value extends string>({
             aria-checked={isSelected}
             hasHaptic
             onPress={() => onChange(option.value)}
-            style={isCompact ? styles.compactTarget : styles.target}
+            style={isCompact ? styles.compactTarget : targetStyle}
           >
             <View style={[styles.segment, isSelected && { backgroundColor: colors.primary }]}>
               <AppText
@@ -90,6 +95,7 @@ const styles = StyleSheet.create({
   },
   compactTrack: { top: COMPACT_INSET, bottom: COMPACT_INSET },
   target: { flexGrow: 1, flexShrink: 1, minWidth: '28%', paddingVertical: TRACK_PADDING },
+  equalWidthTarget: { flexBasis: 0 },
   compactTarget: { minWidth: TOUCH_TARGET_SIZE, paddingVertical: COMPACT_INSET + TRACK_PADDING },
   segment: {
     flexGrow: 1,

@@ -49,7 +49,7 @@ export function Skeleton({
 
 export function SkeletonBlock({ style }: { style: StyleProp<ViewStyle> }) {
   const { colors } = useTheme();
-  return <View style={[styles.block, { backgroundColor: colors.surfaceRaised }, style]} />;
+  return <View style={[styles.block, { backgroundColor: colors.border }, style]} />;
 }
 
 export function SkeletonLine({

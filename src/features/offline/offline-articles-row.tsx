@@ -80,7 +80,9 @@ function ClearConfirmation({
   useAnnouncement(t('offline.clear.question'));
   return (
     <View style={styles.content}>
-      <AppText color="textSecondary">{t('offline.clear.message')}</AppText>
+      <AppText color="textSecondary" style={styles.message}>
+        {t('offline.clear.message')}
+      </AppText>
       <Button label={t('offline.clear.confirm')} onPress={onConfirm} />
       {/* Last, where the button that opened this was, so that a double tap clears nothing. */}
       <Button variant="secondary" label={t('offline.clear.keep')} onPress={onCancel} />
@@ -90,4 +92,5 @@ function ClearConfirmation({
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingHorizontal: PAGE_MARGIN },
+  message: { marginBottom: spacing.sm },
 });

@@ -76,7 +76,7 @@ function RankedCard({ video, rank }: { video: VideoListItem; rank: number }) {
       <AppText
         variant="bodyStrong"
         numberOfLines={isLargeText ? undefined : TITLE_LINE_COUNT}
-        style={{ minHeight: titleHeight }}
+        style={[styles.title, { minHeight: titleHeight }]}
       >
         {video.title}
       </AppText>
@@ -123,6 +123,7 @@ const styles = StyleSheet.create({
   heading: { paddingHorizontal: PAGE_MARGIN },
   cards: { paddingLeft: PAGE_MARGIN, paddingRight: PAGE_MARGIN - CARD_GAP },
   card: { gap: 6, marginRight: CARD_GAP },
+  title: { paddingRight: spacing.sm },
   rank: {
     position: 'absolute',
     top: 6,
