@@ -4,8 +4,8 @@ import type { Article } from '@/api/types';
 
 const WORDS_PER_MINUTE = 200;
 
-/** Cells and code make no sense when spoken. */
-const UNSPOKEN_TAGS = ['table', 'pre'];
+/** Picture credits, cells and code make no sense when spoken. */
+const UNSPOKEN_TAGS = ['figcaption', 'table', 'pre'];
 
 const parser = buildTREFromConfig({ htmlParserOptions: { decodeEntities: true } });
 
@@ -14,7 +14,7 @@ export function getNodeText(node: TNode): string {
   return node.type === 'text' ? node.data : node.children.map(getNodeText).join('');
 }
 
-/** Returns the text of each paragraph, heading, list item and caption in `bodyHtml`. */
+/** Returns the text of each paragraph, heading and list item in `bodyHtml`. */
 export function listParagraphs(bodyHtml: string): string[] {
   return collectParagraphs(parser.buildTTree(bodyHtml)).filter(Boolean);
 }

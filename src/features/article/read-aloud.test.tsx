@@ -31,6 +31,16 @@ it('speaks the headline, then each paragraph, without tables', async () => {
   expect(speech.spokenTexts).toEqual(['Headline a1', 'R&D grew.', 'One', 'Two']);
 });
 
+it("skips a picture's caption", async () => {
+  const speech = await startListening({
+    bodyHtml: '<figure><figcaption>Photo: Agency</figcaption></figure><p>Text</p>',
+  });
+
+  await finishAllUtterances(speech);
+
+  expect(speech.spokenTexts).toEqual(['Headline a1', 'Text']);
+});
+
 it("speaks in the article's language", async () => {
   const speech = await startListening({ lang: 'hi' });
 
