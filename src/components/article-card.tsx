@@ -24,6 +24,8 @@ type ArticleCardProps = {
   isLead?: boolean;
   /** Replaces the time since publication. */
   detail?: string;
+  /** Ends the card's label, for what is drawn outside the card. */
+  labelSuffix?: string;
   dimsWhenOpened?: boolean;
   actions?: CardAction[];
 };
@@ -36,6 +38,7 @@ export function ArticleCard({
   onPress,
   isLead = false,
   detail,
+  labelSuffix,
   dimsWhenOpened = true,
   actions,
 }: ArticleCardProps) {
@@ -55,7 +58,13 @@ export function ArticleCard({
 
   return (
     <ImageCard
-      labelParts={[article.title, article.categoryName, detailText, isDimmed && t('common.opened')]}
+      labelParts={[
+        article.title,
+        article.categoryName,
+        detailText,
+        isDimmed && t('common.opened'),
+        labelSuffix,
+      ]}
       image={image}
       actions={actions}
       onPress={() => onPress(article)}

@@ -14,6 +14,7 @@ import { BAR_FONT_SCALE_LIMIT, type TextVariant } from '@/theme/typography';
 
 import { AppText } from './app-text';
 import { IconButton } from './icon-button';
+import { useRefreshAction } from './use-refresh-action';
 
 /** The bar of a tab's screen: a large title, with `children` as its actions. */
 export function TabTopBar({
@@ -45,8 +46,16 @@ export function TabTopBar({
   );
 }
 
+type StackTopBarProps = {
+  title?: string;
+  /** Set it on a screen with pull to refresh, which the title then offers to a screen reader. */
+  isRefreshable?: boolean;
+  children?: ReactNode;
+};
+
 /** The bar of a pushed screen: Back and a centred title, with `children` as its actions. */
-export function StackTopBar({ title, children }: { title?: string; children?: ReactNode }) {
+export function StackTopBar({ title, isRefreshable = false, children }: StackTopBarProps) {
+  const refreshAction = useRefreshAction();
   return (
     <View style={styles.bar}>
       <BackButton />
@@ -56,6 +65,7 @@ export function StackTopBar({ title, children }: { title?: string; children?: Re
           variant="headline"
           maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}
           style={[styles.title, styles.centered]}
+          {...(isRefreshable && refreshAction)}
         >
           {title}
         </AppText>

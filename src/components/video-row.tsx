@@ -21,13 +21,15 @@ type VideoRowProps = {
   onPress: (video: VideoListItem) => void;
   /** Replaces the day of publication. */
   detail?: string;
+  /** Ends the card's label, for what is drawn outside the card. */
+  labelSuffix?: string;
   actions?: CardAction[];
 };
 
 const THUMBNAIL = { widthRatio: 0.4, maximumWidth: 200 };
 const SKELETON_ROW_COUNT = 8;
 
-export function VideoRow({ video, onPress, detail, actions }: VideoRowProps) {
+export function VideoRow({ video, onPress, detail, labelSuffix, actions }: VideoRowProps) {
   const { lang } = useTranslation();
   const { colors } = useTheme();
   const now = useNow();
@@ -38,7 +40,7 @@ export function VideoRow({ video, onPress, detail, actions }: VideoRowProps) {
 
   return (
     <ImageCard
-      labelParts={[getVideoLabel(video, lang), detailText]}
+      labelParts={[getVideoLabel(video, lang), detailText, labelSuffix]}
       image={image}
       actions={actions}
       onPress={() => onPress(video)}

@@ -20,6 +20,7 @@ export function BookmarkRow({ bookmark }: { bookmark: Bookmark }) {
   const handleRemove = () => removeWithUndo(bookmark);
   const cardProps = {
     detail: formatDate(bookmark.item.publishedAt, lang, now),
+    labelSuffix: bookmark.isWithdrawn ? t('bookmarks.withdrawn') : undefined,
     actions: [{ name: 'remove', label: t('common.bookmark.remove'), onPress: handleRemove }],
   };
   return (

@@ -142,7 +142,10 @@ it.each([
 
   await pressControl(tabName, 'tab');
 
-  expect(screen.getByText('Withdrawn by the newsroom')).toBeOnTheScreen();
+  expect(
+    screen.getByText('Withdrawn by the newsroom', { includeHiddenElements: true }),
+  ).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /Withdrawn by the newsroom$/ })).toBeOnTheScreen();
 });
 
 it('lists the bookmarks after a restart with every store corrupt', async () => {

@@ -6,12 +6,12 @@ import { useTranslation } from '@/locales/use-translation';
 import { PAGE_MARGIN, radii, spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/use-theme';
 
-/** Sits above a card, and overlaps its top padding. */
+/** Sits above a card, and overlaps its top padding. The card's label repeats its text. */
 export function WithdrawnBadge() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
-    <View style={[styles.badge, { backgroundColor: colors.warningBackground }]}>
+    <View aria-hidden style={[styles.badge, { backgroundColor: colors.warningBackground }]}>
       <Icon name="alert-circle-outline" size={15} />
       <AppText variant="badge" style={styles.label}>
         {t('bookmarks.withdrawn')}

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { Icon, type IconName } from '@/components/icon';
 import { TabButton } from '@/components/tab-button';
+import { useRefreshAction } from '@/components/use-refresh-action';
 import { type TranslationKey, useTranslation } from '@/locales/use-translation';
-import { useRefresh } from '@/queries/use-refresh';
 import { pageColumn, TAB_BAR_HEIGHT } from '@/theme/metrics';
 import { BAR_FONT_SCALE_LIMIT } from '@/theme/typography';
 import { useTheme } from '@/theme/use-theme';
@@ -41,8 +41,7 @@ const REFRESHABLE_ROUTE_NAMES = ['index', 'play', 'weather'];
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { refreshScreen } = useRefresh();
-  const refreshActions = [{ name: 'refresh', label: t('common.list.refresh') }];
+  const refreshAction = useRefreshAction();
 
   function selectTab(routeName: string) {
     const target = state.routes.find((route) => route.name === routeName)?.key;
@@ -71,8 +70,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             <TabButton
               key={routeName}
               isSelected={isSelected}
-              accessibilityActions={isRefreshable ? refreshActions : []}
-              onAccessibilityAction={refreshScreen}
+              {...(isRefreshable && refreshAction)}
               onPress={() => selectTab(routeName)}
               style={styles.tab}
             >

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 
 import { getIsoTimeAgo, MINUTE_MS } from '@/dev/testing/factories';
-import { renderApp, restartApp, suspendApp } from '@/dev/testing/render-app';
+import { advanceTime, renderApp, restartApp, suspendApp } from '@/dev/testing/render-app';
 import { getImageUris, pressControl } from '@/dev/testing/screen-queries';
 import { createTestServices } from '@/dev/testing/test-services';
 
@@ -133,4 +133,13 @@ it('hides a cached post that GET /withdrawals lists', async () => {
   await restartApp({ services, initialUrl: '/social' });
 
   expect(screen.getByRole('link')).toHaveAccessibleName('Picture, 5 minutes ago');
+});
+
+it("reloads through the title's accessibility action", async () => {
+  const { server } = await renderSocial();
+
+  fireEvent(screen.getByRole('heading', { name: 'Social' }), 'accessibilityAction');
+  await advanceTime(0);
+
+  expect(server.getRequests('/social')).toHaveLength(2);
 });

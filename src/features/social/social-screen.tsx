@@ -26,7 +26,7 @@ export function SocialScreen() {
 
   return (
     <ScreenFrame>
-      <StackTopBar title={t('social.title')} />
+      <StackTopBar title={t('social.title')} isRefreshable />
       <UnderlinedTabs options={tabs} value={account} onChange={setAccount} />
       <CachedContent
         key={account}

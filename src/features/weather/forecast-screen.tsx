@@ -25,7 +25,7 @@ export function ForecastScreen({ cityId }: { cityId: string }) {
 
   return (
     <ScreenFrame>
-      <StackTopBar title={city ? getCityName(city, lang) : t('common.tabs.weather')}>
+      <StackTopBar title={city ? getCityName(city, lang) : t('common.tabs.weather')} isRefreshable>
         {city && <PinButton city={city} />}
       </StackTopBar>
       <CachedContent
