@@ -9,7 +9,9 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/dev/testing/setup.ts'],
   testTimeout: 120_000,
   clearMocks: true,
-  // react-native-render-html warns about every render in the first 60 ms of performance.now().
+  // A larger worker takes longer to exit than Jest waits, which it reports as a leaked handle.
+  workerIdleMemoryLimit: '300MB',
+  // dev/testing/setup.ts replaces performance.now().
   fakeTimers: { doNotFake: ['performance'] },
   transform: {
     ...preset.transform,

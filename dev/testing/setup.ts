@@ -39,6 +39,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
 }));
 
+// react-native-render-html warns about two renders less than 60 ms of real time apart.
+let elapsedMs = 0;
+jest.spyOn(performance, 'now').mockImplementation(() => (elapsedMs += 60));
+
 /** Android cannot read a larger value back, which the library's mock does not simulate. */
 const MAXIMUM_VALUE_BYTE_COUNT = 2 * 1024 * 1024;
 
