@@ -1,6 +1,7 @@
+import Constants from 'expo-constants';
+
 import { registerApp } from '@/register-app';
 import { createDeviceServices } from '@/services/device-services';
-import Constants from 'expo-constants';
 
 import { getDevelopmentApiUrl } from './api-url';
 import { DevelopmentPushService } from './development-push';

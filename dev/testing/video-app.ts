@@ -1,6 +1,6 @@
-import type { Video } from '@/api/types';
 import { act } from '@testing-library/react-native';
 
+import type { Video } from '@/api/types';
 
 import { createVideo, getIsoTimeAgo, MINUTE_MS } from './factories';
 import type { FakePlayback } from './fake-playback';

@@ -1,3 +1,5 @@
+import openApi from '../../../server/openapi.json';
+
 import {
   EMAIL_PATTERN,
   getMessageLength,
@@ -6,7 +8,6 @@ import {
   MAXIMUM_EMAIL_LENGTH,
   MESSAGE_LENGTH,
 } from './feedback-rules';
-import openApi from '../../../server/openapi.json';
 
 it("has the limits of the server's FeedbackInput", () => {
   expect(openApi.components.schemas.FeedbackInput.properties).toMatchObject({

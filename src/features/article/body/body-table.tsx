@@ -12,6 +12,7 @@ import { spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/use-theme';
 
 import { getNodeText } from '../article-text';
+
 import { layOutTable, type TableCell } from './table-layout';
 
 /** A table that scrolls sideways when it is wider than the page. */

@@ -11,6 +11,7 @@ import { PAGE_MARGIN, spacing } from '@/theme/metrics';
 import { BAR_FONT_SCALE_LIMIT } from '@/theme/typography';
 
 import { MediaScrim } from '../media-scrim';
+
 import type { VideoPlayback } from './use-video-playback';
 
 /** The Play button over a video that has not started by itself. */
