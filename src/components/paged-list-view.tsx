@@ -6,6 +6,7 @@ import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
 
 import { useTranslation } from '@/locales/use-translation';
 import type { PagedList } from '@/queries/use-paged-list';
+import { useIsSlowNetwork, useShouldLoadImages } from '@/stores/connection';
 import { FLOATING_SHADOW, pageColumn, spacing } from '@/theme/metrics';
 
 import { Button } from './button';
@@ -34,6 +35,8 @@ export function PagedListView<Item extends { id: string }>({
   const listRef = useRef<FlashListRef<Item>>(null);
   const [initialScrollIndex] = useState(list.getScrolledIndex);
   const refreshControl = useRefreshControl();
+  const isSlow = useIsSlowNetwork();
+  const shouldLoadImages = useShouldLoadImages();
   const pillLabel = list.hasNewItems ? t(`common.list.${list.kind}.new`) : undefined;
   useScrollToTop(listRef);
   useAnnouncement(pillLabel);
@@ -53,6 +56,8 @@ export function PagedListView<Item extends { id: string }>({
         keyExtractor={(item) => item.id}
         getItemType={(_item, index) => (index === 0 ? 'lead' : 'row')}
         initialScrollIndex={initialScrollIndex}
+        // A mounted row downloads its picture, which on a slow link delays the visible ones.
+        drawDistance={isSlow && shouldLoadImages ? 0 : undefined}
         // usePagedList holds new items back; at the top they must push the old ones down.
         maintainVisibleContentPosition={{ disabled: true }}
         scrollEnabled={list.items.length > 0}
