@@ -30,7 +30,9 @@ export class Phone {
       .filter(([, state]) => state)
       .map(([name, state]) => [`lokdhara:${name}`, JSON.stringify({ version: 1, state })]);
     const switchItems = Object.entries(switches).map(([name, value]) => [`dev:${name}`, value]);
-    await this.page.addInitScript(
+    // Storage belongs to an origin, so it is written from a page of that origin without the app.
+    await this.page.goto('/metadata.json');
+    await this.page.evaluate(
       (items: Record<string, string>) => {
         for (const [key, value] of Object.entries(items)) localStorage[key] ??= value;
       },
@@ -63,12 +65,7 @@ export class Phone {
     await this.page.mouse.up();
   }
 
-  /** Writes from a blank page of the app's origin, so that the files exist before the app starts. */
   private async writeFiles(files: Record<string, object>): Promise<void> {
-    await this.page.route('/blank', (route) =>
-      route.fulfill({ contentType: 'text/html', body: '' }),
-    );
-    await this.page.goto('/blank');
     await this.page.evaluate(
       async ({ cacheName, entries }) => {
         const cache = await caches.open(cacheName);
