@@ -23,7 +23,7 @@ class SmtpSink:
         self.received_mail: list[ReceivedMail] = []
 
     # aiosmtpd finds the hook by this name.
-    async def handle_DATA(self, _server: SMTP, _session: Session, envelope: Envelope) -> str:  # noqa: N802
+    async def handle_DATA(self, _server: SMTP, _session: Session, envelope: Envelope) -> str:  # noqa: N802 (aiosmtpd's hook name)
         self.received_mail.append(_decode_mail(envelope.original_content or b""))
         return "250 OK"
 

@@ -29,10 +29,7 @@ function createRadio() {
     remove: jest.fn(),
     release: jest.fn(),
   };
-  jest
-    .mocked(createAudioPlayer)
-    .mockReset()
-    .mockReturnValue(player as never);
+  jest.mocked(createAudioPlayer).mockReset().mockReturnValue(player);
   mockDownloadArtwork.mockResolvedValue({ localUri: ARTWORK_URL });
   const radio = createDeviceRadio();
   const listener = jest.fn();

@@ -22,7 +22,7 @@ function renderPlayer() {
       return { remove: jest.fn() };
     },
   };
-  jest.mocked(useVideoPlayer).mockReturnValue(player as never);
+  jest.mocked(useVideoPlayer).mockReturnValue(player);
   const ref = createRef<VideoPlayerHandle>();
   const onStatusChange = jest.fn();
   render(<DeviceVideoPlayer ref={ref} onStatusChange={onStatusChange} />);
