@@ -10,6 +10,7 @@ import {
   pressButton,
   type ScreenState,
   type StateContext,
+  waitForLayout,
 } from './screen-state';
 
 const isArticleUrl = matchApiPath(/^\/articles\/[\w-]+$/);
@@ -42,6 +43,7 @@ function createBodyState(tagName: string, selector: string): ScreenState {
     name: `article-body-${tagName}`,
     async show(context) {
       await openMatchingArticle(context, ({ bodyHtml }) => bodyHtml.includes(`<${tagName}`));
+      await waitForLayout(context.page);
       const element = context.page.getByTestId('pager').locator(selector).last();
       await element.evaluate((node) => node.scrollIntoView({ block: 'center' }));
     },
