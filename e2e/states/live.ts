@@ -4,6 +4,7 @@ import { getArticleCards } from '../support/lists';
 import { expectPlaybackToAdvance, trackPlayedMedia } from '../support/media';
 
 import {
+  createSkeletonState,
   expectText,
   matchApiPath,
   pressButton,
@@ -79,14 +80,7 @@ export const liveStates: ScreenState[] = [
   },
   ...createStreamStates('video'),
   ...createStreamStates('radio'),
-  {
-    name: 'live-skeleton',
-    async show({ page, launchApp }) {
-      await page.route(matchApiPath('/config'), () => undefined);
-      await launchApp('/live');
-      await expect(page.getByRole('progressbar')).toBeVisible();
-    },
-  },
+  createSkeletonState('live-skeleton', '/live', matchApiPath('/config')),
   {
     name: 'live-offline',
     async show(context) {

@@ -2,7 +2,12 @@ import type { Locator, Page } from '@playwright/test';
 
 import { expect } from '../support/fixtures';
 
-import { matchApiPath, type ScreenState, type StateContext } from './screen-state';
+import {
+  createSkeletonState,
+  matchApiPath,
+  type ScreenState,
+  type StateContext,
+} from './screen-state';
 
 type QueryScreen = {
   name: string;
@@ -20,14 +25,7 @@ export function createQueryStates({ name, path, getContent }: QueryScreen): Scre
 
   return [
     { name: `${name}-content`, isMain: true, show: showContent },
-    {
-      name: `${name}-skeleton`,
-      async show({ page, launchApp }) {
-        await page.route(matchApiPath(path), () => undefined);
-        await launchApp(path);
-        await expect(page.getByRole('progressbar')).toBeVisible();
-      },
-    },
+    createSkeletonState(`${name}-skeleton`, path, matchApiPath(path)),
     {
       name: `${name}-offline`,
       async show(context) {

@@ -3,7 +3,12 @@ import type { ArticleListItem, Page } from '@/api/types';
 import { expect } from '../support/fixtures';
 import { getArticleCards, scrollUntilVisible } from '../support/lists';
 
-import { matchApiPath, type ScreenState, type StateContext } from './screen-state';
+import {
+  createSkeletonState,
+  matchApiPath,
+  type ScreenState,
+  type StateContext,
+} from './screen-state';
 
 const isOlderPageUrl = (url: URL) => url.searchParams.has('before');
 
@@ -14,14 +19,7 @@ async function showContent({ page, launchApp }: StateContext): Promise<void> {
 
 export const readStates: ScreenState[] = [
   { name: 'read-content', isMain: true, show: showContent },
-  {
-    name: 'read-skeleton',
-    async show({ page, launchApp }) {
-      await page.route(matchApiPath(/./), () => undefined);
-      await launchApp('/');
-      await expect(page.getByRole('progressbar')).toBeVisible();
-    },
-  },
+  createSkeletonState('read-skeleton', '/', matchApiPath(/./)),
   {
     name: 'read-loading-older',
     async show(context) {

@@ -74,3 +74,19 @@ export async function pressButton({ page, t }: StateContext, key: TranslationKey
 export async function expectText({ page, t }: StateContext, key: TranslationKey): Promise<void> {
   await expect(page.getByText(t(key)).first()).toBeVisible({ timeout: 30_000 });
 }
+
+/** The screen at `path` while the requests that match `isPendingUrl` get no reply. */
+export function createSkeletonState(
+  name: string,
+  path: string,
+  isPendingUrl: (url: URL) => boolean,
+): ScreenState {
+  return {
+    name,
+    async show({ page, launchApp }) {
+      await page.route(isPendingUrl, () => undefined);
+      await launchApp(path);
+      await expect(page.getByRole('progressbar')).toBeVisible();
+    },
+  };
+}

@@ -5,6 +5,7 @@ import { scrollUntilVisible } from '../support/lists';
 import { expectPlaybackToAdvance, trackPlayedMedia } from '../support/media';
 
 import {
+  createSkeletonState,
   expectText,
   matchApiPath,
   pressButton,
@@ -60,14 +61,7 @@ async function pauseLeadVideo(context: StateContext): Promise<void> {
 
 const listStates: ScreenState[] = [
   { name: 'play-content', isMain: true, show: (context) => showList(context) },
-  {
-    name: 'play-skeleton',
-    async show({ page, launchApp }) {
-      await page.route(matchApiPath(/./), () => undefined);
-      await launchApp('/play');
-      await expect(page.getByRole('progressbar')).toBeVisible();
-    },
-  },
+  createSkeletonState('play-skeleton', '/play', matchApiPath(/./)),
   {
     name: 'play-loading-older',
     async show(context) {
@@ -189,14 +183,7 @@ const playerStates: ScreenState[] = [
       await expectText(context, 'videos.player.slowNetwork');
     },
   },
-  {
-    name: 'video-skeleton',
-    async show({ page, launchApp }) {
-      await page.route(isVideoUrl, () => undefined);
-      await launchApp('/video/pending');
-      await expect(page.getByRole('progressbar')).toBeVisible();
-    },
-  },
+  createSkeletonState('video-skeleton', '/video/pending', isVideoUrl),
   {
     name: 'video-loading',
     async show(context) {
